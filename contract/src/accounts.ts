@@ -1,0 +1,82 @@
+import { z } from 'zod';
+import { done, email, id, language, timestamp, typedText } from './fields';
+import type { Range } from './limits';
+import { problem } from './problems';
+import { defineRoutes } from './route';
+
+export const passwordLength: Range = { min: 8, max: 200 };
+export const displayNameLength: Range = { min: 1, max: 60 };
+export const authProviders = ['password', 'external'] as const;
+
+const tooLong = problem('fields.tooLong', { max: passwordLength.max });
+
+export const newPassword = z
+  .string(problem('fields.required'))
+  .min(passwordLength.min, problem('fields.tooShort', { min: passwordLength.min }))
+  .max(passwordLength.max, tooLong);
+
+export const knownPassword = z
+  .string(problem('fields.required'))
+  .min(1)
+  .max(passwordLength.max, tooLong);
+
+export const user = z
+  .object({
+    id,
+    email: z.string(),
+    displayName: z.string(),
+    authProvider: z.enum(authProviders),
+    language,
+    isAdmin: z.boolean(),
+    walletBalanceCents: z.number(),
+    loyaltyPoints: z.number(),
+    storeId: id.nullable().describe('The store that this person owns'),
+    createdAt: timestamp,
+  })
+  .meta({ id: 'User' });
+export type User = z.infer<typeof user>;
+
+export const session = z.object({ token: z.string(), user }).meta({ id: 'Session' });
+export type Session = z.infer<typeof session>;
+
+export const signUpForm = z.object({
+  email,
+  password: newPassword,
+  displayName: typedText(displayNameLength),
+});
+
+export const signInForm = z.object({ email, password: knownPassword });
+
+export const accountRoutes = defineRoutes({
+  signUp: {
+    method: 'POST',
+    path: '/auth/signup',
+    summary: 'Create an account, in the language of the request, and sign in',
+    access: 'anyone',
+    body: signUpForm,
+    response: session,
+    creates: true,
+  },
+  signIn: {
+    method: 'POST',
+    path: '/auth/login',
+    summary: 'Sign in with a password',
+    access: 'anyone',
+    body: signInForm,
+    response: session,
+  },
+  signOut: {
+    method: 'POST',
+    path: '/auth/logout',
+    summary: 'End this session and close its sockets',
+    access: 'user',
+    response: done,
+  },
+  readAccount: {
+    method: 'GET',
+    path: '/account',
+    summary: 'The signed-in person',
+    access: 'user',
+    response: user,
+  },
+});

@@ -1,0 +1,20 @@
+export default {
+  chooseCondition: 'Choose the item’s condition.',
+  counterEqualsAsking: 'That is the asking price. Accept the offer, or name another price.',
+  calledOffNeedsNote: 'Say why the deal is off.',
+  alreadySettled: 'This offer has already been settled.',
+  storeSuspended: 'This store is suspended, so nobody can accept or counter for now.',
+  walletNotAllowed: 'The seller hasn’t allowed payment into their wallet.',
+  notice: {
+    submit: 'New offer: {{title}} for {{price, euros}}',
+    accept: 'Accepted: {{title}} for {{price, euros}}',
+    decline: 'Declined: {{title}}',
+    counter: 'Counter-offer of {{price, euros}} for {{title}}',
+    withdraw: 'Withdrawn: {{title}}',
+    allow_wallet: 'You can now pay for {{title}} from your wallet',
+    forbid_wallet: 'The seller of {{title}} wants to be paid in person',
+    settle_wallet: '{{price, euros}} is in your wallet for {{title}}',
+    settle_in_person: 'The store says it paid you {{price, euros}} for {{title}}',
+    settle_called_off: 'Called off: {{title}}',
+  },
+};

@@ -1,0 +1,3 @@
+export default {
+  insufficient: 'Insufficient balance',
+};

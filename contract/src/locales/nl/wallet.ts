@@ -1,0 +1,5 @@
+import type { Texts } from '../../texts';
+
+export default {
+  insufficient: 'Onvoldoende saldo',
+} satisfies Texts['wallet'];
