@@ -1,0 +1,23 @@
+export default {
+  name: 'European Marketplace',
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  retry: 'Try again',
+  loading: 'Loading',
+  optional: '{{label}} (optional)',
+  verified: 'Verified store',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  offline: 'You’re offline',
+  needsConnection: 'This needs a connection. Try again when you’re back online.',
+  noAnswer: 'No answer came. Check your connection, then try again.',
+  notStored: 'Not on this device yet',
+  loadsWhenOnline: 'It will load as soon as you’re back online.',
+  loadFailed: 'This didn’t load',
+  notFound: {
+    title: 'Not found',
+    hint: 'The link is wrong, or it belongs to another account.',
+    leave: 'Go to the start',
+  },
+};

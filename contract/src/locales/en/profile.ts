@@ -1,0 +1,6 @@
+export default {
+  title: 'Profile',
+  balance: 'Wallet balance',
+  points: 'Loyalty points',
+  signOut: 'Sign out',
+};

@@ -1,0 +1,8 @@
+import type { Texts } from '../../texts';
+
+export default {
+  title: 'Profil',
+  balance: 'Solde du portefeuille',
+  points: 'Points de fidélité',
+  signOut: 'Se déconnecter',
+} satisfies Texts['profile'];

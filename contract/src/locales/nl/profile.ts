@@ -1,0 +1,8 @@
+import type { Texts } from '../../texts';
+
+export default {
+  title: 'Profiel',
+  balance: 'Walletsaldo',
+  points: 'Spaarpunten',
+  signOut: 'Uitloggen',
+} satisfies Texts['profile'];

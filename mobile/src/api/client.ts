@@ -1,0 +1,96 @@
+import { errorBody } from '@marketplace/contract/errors';
+import {
+  idempotencyHeader,
+  routeUrl,
+  type Route,
+  type RouteInput,
+  type RouteOutput,
+} from '@marketplace/contract/route';
+import { ApiError } from '../lib/apiError';
+import { currentLocale } from '../lib/i18n';
+import { online, recheckOnline } from '../lib/online';
+import { serverOrigin } from '../lib/server';
+import { authorization, endSession, session } from '../lib/session';
+
+const timeoutMs = 20_000;
+
+export type CallInput<R extends Route> = RouteInput<R> & {
+  idempotencyKey?: string;
+  signal?: AbortSignal;
+};
+
+export interface Outgoing {
+  url: string;
+  method: Route['method'];
+  headers: Record<string, string>;
+  body: unknown;
+  signal: AbortSignal | undefined;
+}
+
+/** Carries a request and rejects if no answer comes. An upload brings its own, to report progress. */
+export type Transport = (request: Outgoing) => Promise<{ status: number; text: string }>;
+
+const sendJson: Transport = async ({ url, method, headers, body, signal }) => {
+  const giveUp = new AbortController();
+  const timer = setTimeout(() => giveUp.abort(), timeoutMs);
+  signal?.addEventListener('abort', () => giveUp.abort());
+  try {
+    const response = await fetch(url, {
+      method,
+      headers: body === undefined ? headers : { ...headers, 'content-type': 'application/json' },
+      body: JSON.stringify(body),
+      signal: giveUp.signal,
+    });
+    return { status: response.status, text: await response.text() };
+  } finally {
+    clearTimeout(timer);
+  }
+};
+
+/** Calls a route of the contract. Every failure is an `ApiError`. */
+export async function call<R extends Route>(
+  route: R,
+  input: CallInput<R>,
+  transport: Transport = sendJson,
+): Promise<RouteOutput<R>> {
+  if (route.method !== 'GET' && !online.get()) throw ApiError.of('app.needsConnection');
+
+  const { idempotencyKey, signal, body, ...address } = input as CallInput<Route> & {
+    body?: unknown;
+  };
+  const caller = session.get();
+  const { status, text } = await transport({
+    url: serverOrigin + routeUrl(route, address),
+    method: route.method,
+    headers: {
+      'accept-language': currentLocale().language,
+      ...authorization(),
+      ...(route.idempotent && idempotencyKey && { [idempotencyHeader]: idempotencyKey }),
+    },
+    body,
+    signal,
+  }).catch(() => {
+    if (!signal?.aborted) recheckOnline();
+    throw ApiError.of('app.noAnswer');
+  });
+
+  // A late answer must neither reach the next person's screens nor end their session.
+  if (session.get() !== caller) throw ApiError.of('errors.signedOut', 401);
+  if (status === 401) endSession();
+
+  const answer = parseAnswer(text);
+  if (status < 300) return answer as RouteOutput<R>;
+  const refusal = errorBody.safeParse(answer);
+  throw refusal.success
+    ? new ApiError(status, refusal.data)
+    : ApiError.of('errors.internal', status);
+}
+
+function parseAnswer(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    // Not our server speaking, but a proxy or a Wi-Fi sign-in page.
+    throw ApiError.of('app.noAnswer');
+  }
+}

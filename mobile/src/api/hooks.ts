@@ -1,0 +1,73 @@
+import type { Page } from '@marketplace/contract/fields';
+import type { Route, RouteOutput } from '@marketplace/contract/route';
+import {
+  hashKey,
+  keepPreviousData,
+  useInfiniteQuery,
+  useMutation,
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryResult,
+  type UseMutationOptions,
+  type UseMutationResult,
+} from '@tanstack/react-query';
+import { useRef } from 'react';
+import type { ApiError } from '../lib/apiError';
+import { randomId } from '../lib/randomId';
+import { call, type CallInput } from './client';
+
+/** Its `data` is the items of every page so far. */
+export type Paged<Item> = UseInfiniteQueryResult<Item[]>;
+
+function allItems<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
+  return pages.flatMap(({ items }) => items);
+}
+
+export function usePaged<Item>(
+  queryKey: QueryKey,
+  readPage: (cursor: string | undefined, signal: AbortSignal) => Promise<Page<Item>>,
+  /** `keepPrevious` shows the old rows while those of a new key load, as a search wants. */
+  { enabled = true, keepPrevious = false }: { enabled?: boolean; keepPrevious?: boolean } = {},
+): Paged<Item> {
+  return useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam, signal }) => readPage(pageParam ?? undefined, signal),
+    initialPageParam: null as string | null,
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    select: allItems<Item>,
+    enabled,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+  });
+}
+
+export type Write<R extends Route, Context = unknown> = UseMutationResult<
+  RouteOutput<R>,
+  ApiError,
+  CallInput<R>,
+  Context
+>;
+
+/**
+ * A mutation of one route. Until it succeeds, the same input goes with the same Idempotency-Key,
+ * so a double tap or a retry after a lost answer does the thing once.
+ */
+export function useWrite<R extends Route, Context = unknown>(
+  route: R,
+  options: Omit<
+    UseMutationOptions<RouteOutput<R>, ApiError, CallInput<R>, Context>,
+    'mutationFn'
+  > = {},
+): Write<R, Context> {
+  const unconfirmedKeys = useRef(new Map<string, string>());
+  return useMutation({
+    ...options,
+    async mutationFn(input) {
+      const attempt = hashKey([route.path, input]);
+      const idempotencyKey = unconfirmedKeys.current.get(attempt) ?? randomId();
+      unconfirmedKeys.current.set(attempt, idempotencyKey);
+      const answer = await call(route, { idempotencyKey, ...input });
+      unconfirmedKeys.current.delete(attempt);
+      return answer;
+    },
+  });
+}

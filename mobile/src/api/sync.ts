@@ -1,0 +1,33 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { deviceLanguage, setLanguage } from '../lib/i18n';
+import { onForeground, online, watchOnline } from '../lib/online';
+import { forgetPrivateImages } from '../lib/privateImages';
+import { duringEachSession } from '../lib/session';
+import { keepSocketOpen, onFrame, socketConnected } from '../lib/socket';
+import { followAccountLanguage } from './account';
+import { refresh, refreshRecord } from './cache';
+import { keepCacheStored } from './storedCache';
+
+/** Keeps what the screens show in step with the server, for whoever is signed in. Call it once. */
+export function startSync(): void {
+  watchOnline();
+  onlineManager.setEventListener((setOnline) => online.subscribe(setOnline));
+  focusManager.setEventListener((onFocus) => onForeground(() => onFocus()));
+
+  onFrame('record.changed', refreshRecord);
+  // Whatever happened while there was no socket was missed.
+  socketConnected.subscribe((connected) => connected && void refresh());
+
+  duringEachSession(({ token, user }) => {
+    const wipeCache = keepCacheStored(user.id);
+    const closeSocket = keepSocketOpen(token);
+    const stopFollowingLanguage = followAccountLanguage(user);
+    return () => {
+      stopFollowingLanguage();
+      closeSocket();
+      wipeCache();
+      void forgetPrivateImages();
+      setLanguage(deviceLanguage());
+    };
+  });
+}
