@@ -1,0 +1,3 @@
+import { buildParts } from './support/parts.js';
+
+await buildParts(process.argv.slice(2));
