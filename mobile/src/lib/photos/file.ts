@@ -1,0 +1,18 @@
+import { File } from 'expo-file-system';
+import type { FileAnswer, FileRequest, PhotoFile } from './photoFile';
+
+/** Posts the file's bytes. On iOS the transfer goes on while the app is in the background. */
+export async function postFile(
+  { uri }: PhotoFile,
+  { url, headers, signal, onProgress }: FileRequest,
+): Promise<FileAnswer> {
+  const { status, body } = await new File(uri).upload(url, {
+    headers,
+    signal,
+    onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
+  });
+  return { status, text: body };
+}
+
+/** The system empties the cache folder by itself, and a draft deletes its own copies. */
+export function releaseFile(_file: PhotoFile): void {}
