@@ -24,12 +24,19 @@ export const photo = z
   .meta({ id: 'Photo' });
 export type Photo = z.infer<typeof photo>;
 
+/** As many photos as a record may have. A form counts its tiles with this before they have keys. */
+export function photoList<Entry extends z.ZodType>(entry: Entry): z.ZodArray<Entry> {
+  return z
+    .array(entry, problem('media.noPhotos'))
+    .min(1)
+    .max(photoLimits.perRecord, problem('media.tooMany', { max: photoLimits.perRecord }));
+}
+
 /** The photos of a record, cover first. */
-export const imageKeys = z
-  .array(id, problem('media.noPhotos'))
-  .min(1)
-  .max(photoLimits.perRecord, problem('media.tooMany', { max: photoLimits.perRecord }))
-  .refine((keys) => new Set(keys).size === keys.length, problem('media.repeated'));
+export const imageKeys = photoList(id).refine(
+  (keys) => new Set(keys).size === keys.length,
+  problem('media.repeated'),
+);
 
 export const mediaRoutes = defineRoutes({
   uploadPhoto: {

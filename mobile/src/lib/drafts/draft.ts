@@ -1,4 +1,6 @@
+import type { Photo } from '@marketplace/contract/media';
 import type { MMKV } from 'react-native-mmkv';
+import { observable } from '../observable';
 import { PhotoSet } from '../photos/photoSet';
 import { takePendingPhotos } from '../photos/pick';
 import type { SavedPhoto } from '../photos/tiles';
@@ -14,6 +16,8 @@ const pickingKey = 'draft.picking';
 /** A form that is not sent yet: its values, its photos and its Idempotency-Key, for one account. */
 export class Draft<Values extends object = object> {
   readonly photos: PhotoSet;
+  /** Counts how often it was emptied or replaced, which a form must follow by starting over. */
+  readonly edition = observable(0);
   private readonly storage: MMKV;
   private key: string;
 
@@ -38,6 +42,11 @@ export class Draft<Values extends object = object> {
     return this.read<Values>('values') ?? {};
   }
 
+  get isEmpty(): boolean {
+    const isBlank = (value: unknown): boolean => String(value ?? '').trim() === '';
+    return this.photos.tiles.length === 0 && Object.values(this.values).every(isBlank);
+  }
+
   saveValues(values: Values): void {
     this.write('values', values);
   }
@@ -54,10 +63,15 @@ export class Draft<Values extends object = object> {
     this.storage.remove(this.storageKey('key'));
   }
 
-  clear(): void {
-    this.storage.remove(this.storageKey('values'));
-    this.photos.reset();
+  replace(values: Partial<Values>, photos: readonly Photo[]): void {
+    this.edition.set(this.edition.get() + 1);
+    this.write('values', values);
+    this.photos.reset(photos);
     this.renewKey();
+  }
+
+  clear(): void {
+    this.replace({}, []);
   }
 
   private storageKey(part: string): string {

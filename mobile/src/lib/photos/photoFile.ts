@@ -13,8 +13,8 @@ export interface PickedFile extends PhotoFile {
 
 export type PhotoSource = 'camera' | 'library';
 
-/** No files means that the person changed their mind. */
-export type Picked = { files: PickedFile[] } | { denied: PhotoSource };
+/** No files means that the person changed their mind. Only the camera can be denied. */
+export type Picked = PickedFile[] | 'denied';
 
 /** This file will never do, so trying again is pointless. */
 export class PhotoRefused extends Error {

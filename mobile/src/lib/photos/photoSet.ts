@@ -89,11 +89,9 @@ export class PhotoSet {
     this.replace({ tiles: this.without(id), refusals });
   }
 
-  move(id: string, toIndex: number): void {
-    const tile = this.find(id);
-    if (!tile) return;
-    const tiles = this.without(id);
-    tiles.splice(Math.max(0, toIndex), 0, tile);
+  move(from: number, to: number): void {
+    const tiles = [...this.tiles];
+    tiles.splice(to, 0, ...tiles.splice(from, 1));
     this.publish({ tiles, refusals: this.refusals });
   }
 

@@ -37,16 +37,16 @@ export async function pickPhotos(source: PhotoSource, limit: number): Promise<Pi
       selectionLimit: limit,
       orderedSelection: true,
     });
-    return { files: filesOf(assets) };
+    return filesOf(assets);
   }
 
-  if (!(await requestCameraPermissionsAsync()).granted) return { denied: source };
+  if (!(await requestCameraPermissionsAsync()).granted) return 'denied';
   try {
-    return { files: filesOf((await launchCameraAsync(untouched)).assets) };
+    return filesOf((await launchCameraAsync(untouched)).assets);
   } catch (error) {
     // Before Android 10 the camera also asks for storage, as it opens.
     if ((error as { code?: string }).code === 'ERR_USER_REJECTED_PERMISSIONS') {
-      return { denied: source };
+      return 'denied';
     }
     throw error;
   }

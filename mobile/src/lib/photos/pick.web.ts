@@ -19,7 +19,7 @@ export function pickPhotos(source: PhotoSource, limit: number): Promise<Picked> 
     input.onchange = input.oncancel = () => {
       const files = [...(input.files ?? [])].map((file) => ({ ...webFile(file), name: file.name }));
       input.remove();
-      resolve({ files });
+      resolve(files);
     };
     input.click();
   });

@@ -58,11 +58,16 @@ export class UploadQueue {
     this.advance();
   }
 
-  /** For a photo that the server no longer has. */
-  uploadAgain(key: string): void {
-    const tile = this.photos.tiles.find(({ uploaded }) => uploaded?.key === key);
-    if (tile?.file) this.photos.update(tile.id, freshUpload());
-    else if (tile) this.photos.refuse(tile.id, text('media.gone'));
+  /** For photos that the server no longer has. False if this device lacks one of them too. */
+  uploadAgain(keys: string[]): boolean {
+    const gone = this.photos.tiles.filter(
+      ({ uploaded }) => uploaded && keys.includes(uploaded.key),
+    );
+    for (const { id, file } of gone) {
+      if (file) this.photos.update(id, freshUpload());
+      else this.photos.refuse(id, text('media.gone'));
+    }
+    return gone.every(({ file }) => file);
   }
 
   /** Waits for the uploads. Gives their keys, or nothing if a photo failed or was turned away. */
