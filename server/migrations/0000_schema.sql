@@ -1,0 +1,180 @@
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "sessions_tokenHash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"display_name" text NOT NULL,
+	"auth_provider" text NOT NULL,
+	"password_hash" text,
+	"language" text NOT NULL,
+	"is_admin" boolean DEFAULT false NOT NULL,
+	"wallet_balance_cents" bigint DEFAULT 0 NOT NULL,
+	"loyalty_points" bigint DEFAULT 0 NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	"deletion_requested_at" timestamp(3) with time zone,
+	CONSTRAINT "users_email_unique" UNIQUE("email"),
+	CONSTRAINT "wallet_never_negative" CHECK ("users"."wallet_balance_cents" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "categories" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"parent_id" uuid,
+	"kind" text NOT NULL,
+	"topic" text NOT NULL,
+	"names" jsonb NOT NULL,
+	"position" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "demo_marks" (
+	"seeded_at" timestamp(3) with time zone DEFAULT clock_timestamp() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "history" (
+	"record_id" uuid NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "history_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"move" text NOT NULL,
+	"by" text NOT NULL,
+	"mover_id" uuid,
+	"price_cents" bigint,
+	"note" text,
+	"created_at" timestamp(3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	CONSTRAINT "history_record_id_sequence_pk" PRIMARY KEY("record_id","sequence")
+);
+--> statement-breakpoint
+CREATE TABLE "photo_links" (
+	"photo_key" uuid NOT NULL,
+	"record_id" uuid NOT NULL,
+	"viewer_id" uuid,
+	CONSTRAINT "photo_links_photoKey_viewerId_recordId_unique" UNIQUE NULLS NOT DISTINCT("photo_key","viewer_id","record_id")
+);
+--> statement-breakpoint
+CREATE TABLE "photos" (
+	"key" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"width" integer NOT NULL,
+	"height" integer NOT NULL,
+	"blurhash" text NOT NULL,
+	"audience" text,
+	"created_at" timestamp(3) with time zone DEFAULT clock_timestamp() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"ref_kind" text NOT NULL,
+	"ref_id" uuid NOT NULL,
+	"text" jsonb NOT NULL,
+	"read" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT clock_timestamp() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "offer_settlements" (
+	"offer_id" uuid PRIMARY KEY NOT NULL,
+	"method" text NOT NULL,
+	"by" text NOT NULL,
+	"note" text,
+	"created_at" timestamp(3) with time zone DEFAULT clock_timestamp() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "offers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"store_id" uuid NOT NULL,
+	"category_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"description" text NOT NULL,
+	"condition" text NOT NULL,
+	"asking_price_cents" bigint NOT NULL,
+	"counter_price_cents" bigint,
+	"photos" jsonb NOT NULL,
+	"status" text DEFAULT 'submitted' NOT NULL,
+	"stage" text DEFAULT 'needs_reply' NOT NULL,
+	"store_note" text,
+	"wallet_allowed" boolean DEFAULT false NOT NULL,
+	"answered_at" timestamp(3) with time zone,
+	"version" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	"updated_at" timestamp(3) with time zone DEFAULT clock_timestamp() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "attempts" (
+	"bucket_hash" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"resets_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "idempotency_keys" (
+	"user_id" uuid NOT NULL,
+	"route" text NOT NULL,
+	"key" text NOT NULL,
+	"request_hash" text NOT NULL,
+	"record_id" text,
+	"result" json,
+	"created_at" timestamp(3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	CONSTRAINT "idempotency_keys_user_id_route_key_pk" PRIMARY KEY("user_id","route","key")
+);
+--> statement-breakpoint
+CREATE TABLE "stores" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"slug" text NOT NULL,
+	"description" text NOT NULL,
+	"logo_key" uuid,
+	"country" text NOT NULL,
+	"city" text NOT NULL,
+	"street_address" text,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"accepts_offers" boolean NOT NULL,
+	"accepts_repairs" boolean NOT NULL,
+	"shipping_cents" bigint DEFAULT 0 NOT NULL,
+	"search_text" text NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	CONSTRAINT "stores_ownerId_unique" UNIQUE("owner_id"),
+	CONSTRAINT "stores_slug_unique" UNIQUE("slug")
+);
+--> statement-breakpoint
+CREATE TABLE "wallet_transactions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"amount_cents" bigint NOT NULL,
+	"reason" text NOT NULL,
+	"ref_id" uuid NOT NULL,
+	"note" text,
+	"created_at" timestamp(3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	CONSTRAINT "wallet_transactions_refId_reason_userId_unique" UNIQUE("ref_id","reason","user_id")
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "categories" ADD CONSTRAINT "categories_parent_id_categories_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."categories"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photo_links" ADD CONSTRAINT "photo_links_photo_key_photos_key_fk" FOREIGN KEY ("photo_key") REFERENCES "public"."photos"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offer_settlements" ADD CONSTRAINT "offer_settlements_offer_id_offers_id_fk" FOREIGN KEY ("offer_id") REFERENCES "public"."offers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_category_id_categories_id_fk" FOREIGN KEY ("category_id") REFERENCES "public"."categories"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stores" ADD CONSTRAINT "stores_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wallet_transactions" ADD CONSTRAINT "wallet_transactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "photo_links_record_id_index" ON "photo_links" USING btree ("record_id");--> statement-breakpoint
+CREATE INDEX "photos_owner_id_audience_index" ON "photos" USING btree ("owner_id","audience");--> statement-breakpoint
+CREATE INDEX "photos_unattached" ON "photos" USING btree ("created_at") WHERE "photos"."audience" is null;--> statement-breakpoint
+CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "offers_sender_id_updated_at_id_index" ON "offers" USING btree ("sender_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "offers_store_id_updated_at_id_index" ON "offers" USING btree ("store_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "offers_store_id_stage_updated_at_id_index" ON "offers" USING btree ("store_id","stage","updated_at","id");--> statement-breakpoint
+CREATE INDEX "offers_store_id_status_updated_at_id_index" ON "offers" USING btree ("store_id","status","updated_at","id");--> statement-breakpoint
+CREATE INDEX "offers_answered" ON "offers" USING btree ("store_id","answered_at","created_at") WHERE "offers"."answered_at" is not null;--> statement-breakpoint
+CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "stores_status_slug_index" ON "stores" USING btree ("status","slug");--> statement-breakpoint
+CREATE INDEX "stores_status_country_slug_index" ON "stores" USING btree ("status","country","slug");--> statement-breakpoint
+CREATE INDEX "wallet_transactions_user_id_created_at_id_index" ON "wallet_transactions" USING btree ("user_id","created_at","id");

@@ -1,0 +1,13 @@
+import { forgetLapsedAttempts } from '../core/attempts';
+import { forgetOldKeys } from '../core/idempotency';
+import type { Job } from '../core/jobs';
+import { endExpiredSessions } from '../modules/accounts/sessions';
+import { removePhotoFiles, sweepUnattachedPhotos } from '../modules/media/photos';
+
+export const jobs: Job[] = [
+  endExpiredSessions,
+  forgetLapsedAttempts,
+  forgetOldKeys,
+  removePhotoFiles,
+  sweepUnattachedPhotos,
+];

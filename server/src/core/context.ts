@@ -1,0 +1,15 @@
+import type PgBoss from 'pg-boss';
+import type { Logger } from 'pino';
+import type { Connection, Database } from '../db/database';
+import type { FileStore } from '../services/files/fileStore';
+
+/** Everything that a module may use. The command line chooses what stands behind each part. */
+export interface Context extends Connection {
+  database: Pick<Database, 'transaction' | 'listen'>;
+  jobQueue: PgBoss;
+  files: FileStore;
+  log: Logger;
+  rateLimits: boolean;
+  /** Where people reach this server, without a trailing slash. */
+  publicUrl: () => string;
+}

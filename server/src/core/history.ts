@@ -1,0 +1,39 @@
+import type { TimelineEntry } from '@marketplace/contract/flow';
+import { sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { history } from '../db/schema/history';
+import { given, prepared, subquery } from '../db/statements';
+import type { Transaction } from './transaction';
+
+const insertEntry = prepared((db) =>
+  db.insert(history).values({
+    recordId: given('recordId'),
+    move: given('move'),
+    by: given('by'),
+    moverId: given('moverId'),
+    priceCents: given('priceCents'),
+    note: given('note'),
+  }),
+);
+
+export async function addToHistory(
+  { db }: Transaction,
+  entry: Omit<typeof history.$inferSelect, 'sequence' | 'createdAt'>,
+): Promise<void> {
+  await insertEntry(db).execute(entry);
+}
+
+/** A record's timeline as a column, so that a detail is one query. */
+export function timelineOf<Move extends string, Role extends string>(
+  recordId: PgColumn,
+): SQL<TimelineEntry<Move, Role>[]> {
+  return subquery(sql`
+    select coalesce(json_agg(json_build_object(
+      'move', ${history.move},
+      'by', ${history.by},
+      'priceCents', ${history.priceCents},
+      'note', ${history.note},
+      'createdAt', to_char(${history.createdAt} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+    ) order by ${history.sequence}), '[]')
+    from ${history} where ${history.recordId} = ${recordId}`);
+}

@@ -1,0 +1,65 @@
+import type { Photo } from '@marketplace/contract/media';
+import {
+  offerRoles,
+  offerStages,
+  offerStatuses,
+  settlementMethods,
+} from '@marketplace/contract/offerFlow';
+import { conditions } from '@marketplace/contract/offers';
+import { sql } from 'drizzle-orm';
+import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { centsColumn, moment, momentOfInsert, primaryId } from '../columns';
+import { users } from './accounts';
+import { categories } from './categories';
+import { stores } from './stores';
+
+export const offers = pgTable(
+  'offers',
+  {
+    id: primaryId(),
+    senderId: uuid()
+      .notNull()
+      .references(() => users.id),
+    storeId: uuid()
+      .notNull()
+      .references(() => stores.id),
+    categoryId: uuid()
+      .notNull()
+      .references(() => categories.id),
+    title: text().notNull(),
+    description: text().notNull(),
+    condition: text({ enum: conditions }).notNull(),
+    askingPriceCents: centsColumn().notNull(),
+    counterPriceCents: centsColumn(),
+    photos: jsonb().$type<Photo[]>().notNull(),
+    status: text({ enum: offerStatuses }).notNull().default('submitted'),
+    /** Follows from the status and the settlement; stored so that the inbox reads one index. */
+    stage: text({ enum: offerStages }).notNull().default('needs_reply'),
+    storeNote: text(),
+    walletAllowed: boolean().notNull().default(false),
+    answeredAt: moment(),
+    version: integer().notNull().default(0),
+    createdAt: momentOfInsert(),
+    updatedAt: momentOfInsert(),
+  },
+  (offer) => [
+    index().on(offer.senderId, offer.updatedAt, offer.id),
+    index().on(offer.storeId, offer.updatedAt, offer.id),
+    index().on(offer.storeId, offer.stage, offer.updatedAt, offer.id),
+    index().on(offer.storeId, offer.status, offer.updatedAt, offer.id),
+    index('offers_answered')
+      .on(offer.storeId, offer.answeredAt, offer.createdAt)
+      .where(sql`${offer.answeredAt} is not null`),
+  ],
+);
+
+/** The primary key is what makes a settlement happen once. */
+export const offerSettlements = pgTable('offer_settlements', {
+  offerId: uuid()
+    .primaryKey()
+    .references(() => offers.id),
+  method: text({ enum: settlementMethods }).notNull(),
+  by: text({ enum: offerRoles }).notNull(),
+  note: text(),
+  createdAt: momentOfInsert(),
+});

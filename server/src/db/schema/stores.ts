@@ -1,0 +1,34 @@
+import { countries } from '@marketplace/contract/countries';
+import { storeStatuses } from '@marketplace/contract/stores';
+import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { centsColumn, momentOfInsert, primaryId } from '../columns';
+import { users } from './accounts';
+
+export const stores = pgTable(
+  'stores',
+  {
+    id: primaryId(),
+    ownerId: uuid()
+      .notNull()
+      .unique()
+      .references(() => users.id),
+    name: text().notNull(),
+    slug: text().notNull().unique(),
+    description: text().notNull(),
+    logoKey: uuid(),
+    country: text({ enum: countries }).notNull(),
+    city: text().notNull(),
+    streetAddress: text(),
+    status: text({ enum: storeStatuses }).notNull().default('pending'),
+    acceptsOffers: boolean().notNull(),
+    acceptsRepairs: boolean().notNull(),
+    shippingCents: centsColumn().notNull().default(0),
+    /** The name and city, folded for search. */
+    searchText: text().notNull(),
+    createdAt: momentOfInsert(),
+  },
+  (store) => [
+    index().on(store.status, store.slug),
+    index().on(store.status, store.country, store.slug),
+  ],
+);

@@ -1,0 +1,36 @@
+import { sql, type SQL } from 'drizzle-orm';
+import type { Queries } from './database';
+
+let statementCount = 0;
+
+/** A query that Drizzle builds and PostgreSQL parses once per connection, for the hot paths. */
+export function prepared<Statement>(
+  build: (db: Queries) => { prepare: (name: string) => Statement },
+): (db: Queries) => Statement {
+  const name = `statement_${++statementCount}`;
+  const statements = new WeakMap<Queries, Statement>();
+  return (db) => {
+    const statement = statements.get(db) ?? build(db).prepare(name);
+    statements.set(db, statement);
+    return statement;
+  };
+}
+
+/** A prepared statement's parameter. */
+export const given = sql.placeholder;
+
+/** Nesting keeps Drizzle from dropping table names, which a correlated subquery needs. */
+export function subquery<Value>(query: SQL): SQL<Value> {
+  return sql<Value>`(${query})`;
+}
+
+/** The database's clock, moved by this many seconds. */
+export function secondsFromNow(seconds: number): SQL<string> {
+  return sql`now() + make_interval(secs => ${seconds})`;
+}
+
+/** The row of a statement that cannot come back empty. */
+export function onlyRow<Row>([row]: Row[]): Row {
+  if (row === undefined) throw new Error('The statement returned no row');
+  return row;
+}

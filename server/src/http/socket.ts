@@ -1,0 +1,112 @@
+import websocket, { type WebSocket } from '@fastify/websocket';
+import { maxSocketFrameBytes } from '@marketplace/contract/limits';
+import {
+  bearerProtocol,
+  clientFrame,
+  heartbeatMs,
+  sessionEndedCloseCode,
+  socketPath,
+  type ClientFrame,
+  type ServerFrame,
+} from '@marketplace/contract/socket';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { Caller } from '../core/caller';
+import type { Context } from '../core/context';
+import { listenToEvents, type LiveEvent } from '../core/events';
+import { callerOfToken } from '../modules/accounts/sessions';
+import { admit, bearerToken } from './identify';
+
+const closeCodes = { invalidFrame: 1008, tryAgain: 1013 };
+
+interface Client {
+  socket: WebSocket;
+  caller: Caller;
+  responsive: boolean;
+}
+
+function tokenOf(request: FastifyRequest): string | undefined {
+  const [protocol, token] = (request.headers['sec-websocket-protocol'] ?? '').split(/\s*,\s*/);
+  return protocol === bearerProtocol ? token : bearerToken(request);
+}
+
+function readFrame(data: Buffer): ClientFrame | undefined {
+  try {
+    return clientFrame.parse(JSON.parse(data.toString()));
+  } catch {
+    return undefined;
+  }
+}
+
+function send({ socket }: Client, frame: ServerFrame): void {
+  socket.send(JSON.stringify(frame));
+}
+
+/** Relays the events of every server process to the sockets that this one holds. */
+export async function serveSocket(server: FastifyInstance, context: Context): Promise<void> {
+  const clientsByUser = new Map<string, Set<Client>>();
+  const everyClient = (): Client[] =>
+    [...clientsByUser.values()].flatMap((clients) => [...clients]);
+
+  function relay(event: LiveEvent): void {
+    if (event.type === 'frame') {
+      for (const userId of event.userIds) {
+        clientsByUser.get(userId)?.forEach((client) => send(client, event.frame));
+      }
+    } else {
+      for (const { caller, socket } of clientsByUser.get(event.userId) ?? []) {
+        if (caller.sessionId === event.sessionId) socket.close(sessionEndedCloseCode);
+      }
+    }
+  }
+
+  // A client refetches when it reconnects, which is how it catches up on what we missed.
+  await listenToEvents(context, relay, () => {
+    for (const { socket } of everyClient()) socket.close(closeCodes.tryAgain);
+  });
+
+  const heartbeat = setInterval(() => {
+    for (const client of everyClient()) {
+      if (client.responsive) client.socket.ping();
+      else client.socket.terminate();
+      client.responsive = false;
+    }
+  }, heartbeatMs);
+  server.addHook('onClose', () => clearInterval(heartbeat));
+
+  function welcome(socket: WebSocket, caller: Caller): void {
+    const client = { socket, caller, responsive: true };
+    const siblings = clientsByUser.get(caller.userId) ?? new Set();
+    clientsByUser.set(caller.userId, siblings.add(client));
+
+    socket.on('pong', () => (client.responsive = true));
+    socket.on('message', (data: Buffer) => {
+      if (readFrame(data)) send(client, { type: 'pong' });
+      else socket.close(closeCodes.invalidFrame);
+    });
+    socket.on('close', () => {
+      siblings.delete(client);
+      if (siblings.size === 0) clientsByUser.delete(caller.userId);
+    });
+  }
+
+  await server.register(websocket, {
+    options: {
+      maxPayload: maxSocketFrameBytes,
+      handleProtocols: (offered) => offered.has(bearerProtocol) && bearerProtocol,
+    },
+  });
+  server.get(
+    socketPath,
+    {
+      websocket: true,
+      schema: { hide: true },
+      onRequest: (request) => admit(context, request, 'user', tokenOf(request)),
+    },
+    async (socket, request) => {
+      if (request.caller) welcome(socket, request.caller);
+      // A sign-out during the handshake was announced before this socket could hear it.
+      if (!(await callerOfToken(context, tokenOf(request) ?? '')))
+        socket.close(sessionEndedCloseCode);
+    },
+  );
+}

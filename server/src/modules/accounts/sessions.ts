@@ -1,0 +1,59 @@
+import { randomBytes } from 'node:crypto';
+import type { Session } from '@marketplace/contract/accounts';
+import { and, eq, gt, lte, sql, type SQL } from 'drizzle-orm';
+import type { Caller } from '../../core/caller';
+import type { Context } from '../../core/context';
+import { sha256 } from '../../core/hash';
+import type { ScheduledJob } from '../../core/jobs';
+import { transact, type Transaction } from '../../core/transaction';
+import { sessions, users } from '../../db/schema/accounts';
+import { stores } from '../../db/schema/stores';
+import { given, prepared, secondsFromNow } from '../../db/statements';
+import { readUser } from './users';
+
+const sessionDays = 180;
+
+export async function startSession(tx: Transaction, userId: string): Promise<Session> {
+  const token = randomBytes(32).toString('base64url');
+  await tx.db.insert(sessions).values({
+    userId,
+    tokenHash: sha256(token),
+    expiresAt: secondsFromNow(sessionDays * 86_400),
+  });
+  return { token, user: await readUser(tx, userId) };
+}
+
+const selectCaller = prepared((db) =>
+  db
+    .select({
+      userId: users.id,
+      sessionId: sessions.id,
+      language: users.language,
+      isAdmin: users.isAdmin,
+      storeId: stores.id,
+    })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .leftJoin(stores, eq(stores.ownerId, users.id))
+    .where(and(eq(sessions.tokenHash, given('tokenHash')), gt(sessions.expiresAt, sql`now()`))),
+);
+
+export async function callerOfToken({ db }: Context, token: string): Promise<Caller | undefined> {
+  const [caller] = await selectCaller(db).execute({ tokenHash: sha256(token) });
+  return caller;
+}
+
+/** Revokes the tokens, and closes their sockets on every server process. */
+export async function endSessions(tx: Transaction, which: SQL): Promise<void> {
+  const ended = await tx.db
+    .delete(sessions)
+    .where(which)
+    .returning({ sessionId: sessions.id, userId: sessions.userId });
+  for (const session of ended) tx.publish({ type: 'sessionEnded', ...session });
+}
+
+export const endExpiredSessions: ScheduledJob = {
+  name: 'end-expired-sessions',
+  cron: '30 * * * *',
+  run: (context) => transact(context, (tx) => endSessions(tx, lte(sessions.expiresAt, sql`now()`))),
+};

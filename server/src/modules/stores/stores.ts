@@ -1,0 +1,40 @@
+import { foldForSearch, searchableText } from '@marketplace/contract/search';
+import { storeTakes, type StoreService } from '@marketplace/contract/stores';
+import { text } from '@marketplace/contract/texts';
+import { eq } from 'drizzle-orm';
+import { conflict, invalid } from '../../core/refusal';
+import type { Transaction } from '../../core/transaction';
+import { stores } from '../../db/schema/stores';
+
+export const storeSummaryColumns = {
+  id: stores.id,
+  name: stores.name,
+  logoKey: stores.logoKey,
+  country: stores.country,
+  city: stores.city,
+  status: stores.status,
+};
+
+/** The columns that follow from a store's name and city. */
+export function namingOf(store: { name: string; city: string }): {
+  slug: string;
+  searchText: string;
+} {
+  const words = foldForSearch(store.name).match(/[\p{L}\p{N}]+/gu) ?? [];
+  return { slug: words.join('-'), searchText: searchableText(store.name, store.city) };
+}
+
+/** The store that an offer or a repair is addressed to, if this person may send it one. */
+export async function requireRecipientStore(
+  { db }: Transaction,
+  storeId: string,
+  service: StoreService,
+  senderId: string,
+): Promise<typeof stores.$inferSelect> {
+  // The lock makes a suspension or a deletion wait for the new record, so that it sees it.
+  const [store] = await db.select().from(stores).where(eq(stores.id, storeId)).for('share');
+  if (!store) throw invalid('storeId', text('stores.choose'));
+  if (store.ownerId === senderId) throw invalid('storeId', text('stores.ownStore'));
+  if (!storeTakes(service, store)) throw conflict(text(`stores.notTaking.${service}`), 'storeId');
+  return store;
+}
