@@ -16,5 +16,8 @@ export const largestCount = 999;
 
 export const maxJsonBodyBytes = 64 * 1024;
 export const maxSocketFrameBytes = 32 * 1024;
+export const socketFramesPerMinute = 600;
+/** On one server process. A further socket closes the oldest. */
+export const socketsPerAccount = 50;
 export const idempotencyKeyLength: Range = { min: 1, max: 200 };
 export const idempotencyKeyDays = 90;

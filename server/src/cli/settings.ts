@@ -2,31 +2,77 @@ import { resolve } from 'node:path';
 import { z } from 'zod';
 import { StartupError } from './startupError';
 
+const webUrl = z.url({ protocol: /^https?$/, error: 'must begin with https:// or http://' });
+
+const origin = webUrl
+  .pipe(z.string().refine((url) => new URL(url).pathname === '/', 'must have no path'))
+  .transform((url) => new URL(url).origin);
+
+function wholeNumber(min: number, max: number): z.ZodCoercedNumber<string> {
+  return z.coerce
+    .number<string>(`must be a whole number from ${min} to ${max}`)
+    .int()
+    .min(min)
+    .max(max);
+}
+
+function listOf(item: z.ZodType<string, string>): z.ZodType<string[], string | undefined> {
+  return z
+    .string()
+    .transform((list) => list.split(',').map((entry) => entry.trim()))
+    .pipe(z.array(item))
+    .default([]);
+}
+
+const network = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')],
+  'must list your proxies, such as loopback or 10.0.0.0/8',
+);
+
 const variables = z.object({
-  PORT: z.coerce.number<string>().int().min(0).max(65_535).default(4000),
+  PORT: wholeNumber(0, 65_535).default(4000),
   HOST: z.string().default('127.0.0.1'),
+  PUBLIC_URL: origin.optional(),
+  TRUST_PROXY: listOf(network),
+  CORS_ORIGINS: listOf(origin),
+  RATE_LIMITS: z.enum(['on', 'off'], 'must be on or off').default('on'),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('warn'),
+
   DATA_DIR: z
     .string()
     .default('data')
     .transform((folder) => resolve(folder)),
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
-  PUBLIC_URL: z
-    .url({ protocol: /^https?$/ })
-    .transform((url) => new URL(url).origin)
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host/database')
     .optional(),
-  RATE_LIMITS: z.enum(['on', 'off']).default('on'),
-  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('warn'),
+  DATABASE_CONNECTIONS: wholeNumber(2, 1000).default(10),
+
+  S3_BUCKET_URL: webUrl.optional(),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
+  S3_REGION: z.string().default('us-east-1'),
 });
 
 export type Settings = z.infer<typeof variables>;
 
-/** An empty variable counts as not set. */
+/** A service that is half set up is a mistake, not a wish to do without it. */
+const setTogether: (keyof Settings)[][] = [
+  ['S3_BUCKET_URL', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'],
+];
+
+/** An empty variable counts as not set. No message repeats a value, which may be a secret. */
 export function readSettings(environment: NodeJS.ProcessEnv): Settings {
-  const { data, error } = variables.safeParse(
-    Object.fromEntries(Object.entries(environment).filter(([, value]) => value)),
+  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const { data, error } = variables.safeParse(given);
+  const problems = (error?.issues ?? []).map(
+    ({ path, message }) => `${String(path[0])}: ${message}`,
   );
-  if (data) return data;
-  throw new StartupError(
-    error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`).join('\n'),
-  );
+  for (const names of setTogether) {
+    const present = names.find((name) => name in given);
+    const missing = present ? names.filter((name) => !(name in given)) : [];
+    problems.push(...missing.map((name) => `${name}: must be set, because ${present} is`));
+  }
+  if (data && problems.length === 0) return data;
+  throw new StartupError(problems.join('\n'));
 }

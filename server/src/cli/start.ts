@@ -1,14 +1,15 @@
-import { join } from 'node:path';
 import PgBoss from 'pg-boss';
-import { pino, type Logger } from 'pino';
+import type { Logger } from 'pino';
 import type { Context } from '../core/context';
-import { startJobs } from '../core/jobs';
+import { createQueues, startWorkers } from '../core/jobs';
 import type { Database } from '../db/database';
 import { createHttpServer } from '../http/server';
-import { folderStore } from '../services/files/folderStore';
 import { jobs } from './jobs';
+import { createLog } from './log';
 import { openDatabase } from './openDatabase';
+import { openFiles } from './openFiles';
 import type { Settings } from './settings';
+import { blame } from './startupError';
 
 export interface RunningServer {
   url: string;
@@ -18,15 +19,16 @@ export interface RunningServer {
 
 interface StartOptions {
   open?: (settings: Settings, log: Logger) => Promise<Database>;
-  /** Runs on the migrated database, before the first request. */
+  /** Runs on the migrated database, before the first request or job. */
   prepare?: (context: Context) => Promise<void>;
+  log?: Logger;
 }
 
 export async function startServer(
   settings: Settings,
-  { open = openDatabase, prepare }: StartOptions = {},
+  { open = openDatabase, prepare, log = createLog(settings.LOG_LEVEL) }: StartOptions = {},
 ): Promise<RunningServer> {
-  const log = pino({ level: settings.LOG_LEVEL });
+  const files = await openFiles(settings);
   const database = await open(settings, log);
   let url = settings.PUBLIC_URL ?? '';
   const context: Context = {
@@ -34,13 +36,17 @@ export async function startServer(
     executeSql: database.executeSql,
     database,
     jobQueue: new PgBoss({ db: database }),
-    files: folderStore(join(settings.DATA_DIR, 'photos')),
+    files,
     log,
     rateLimits: settings.RATE_LIMITS === 'on',
     publicUrl: () => url,
   };
 
-  const server = await createHttpServer(context);
+  const server = await createHttpServer(context, {
+    https: url.startsWith('https:'),
+    corsOrigins: settings.CORS_ORIGINS,
+    trustedProxies: settings.TRUST_PROXY,
+  });
   async function stop(): Promise<void> {
     await server.close();
     await context.jobQueue.stop();
@@ -48,10 +54,13 @@ export async function startServer(
   }
 
   try {
-    await startJobs(context, jobs);
+    await database.underMigrationLock(() => createQueues(context, jobs));
     await prepare?.(context);
-    const address = await server.listen({ port: settings.PORT, host: settings.HOST });
+    const address = await server
+      .listen({ port: settings.PORT, host: settings.HOST })
+      .catch(blame('PORT or HOST', 'the server cannot listen there'));
     url ||= address;
+    await startWorkers(context, jobs);
     return { url, context, stop };
   } catch (error) {
     await stop();

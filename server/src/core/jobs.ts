@@ -34,19 +34,28 @@ export async function enqueue<Data extends object>(
   if (id === null) throw new Error(`The job ${job.name} is not among the server's jobs`);
 }
 
-export async function startJobs(context: Context, jobs: Job[]): Promise<void> {
-  const { jobQueue, log } = context;
+/** After this, jobs can be enqueued. */
+export async function createQueues({ jobQueue, log }: Context, jobs: Job[]): Promise<void> {
   jobQueue.on('error', (error) => log.error({ err: error }, 'job queue failed'));
   await jobQueue.start();
   for (const job of jobs) {
     await jobQueue.createQueue(job.name);
     if ('cron' in job) await jobQueue.schedule(job.name, job.cron);
-    await jobQueue.work<never>(job.name, async (batch) => {
+  }
+}
+
+export async function startWorkers(context: Context, jobs: Job[]): Promise<void> {
+  const { jobQueue, log } = context;
+  for (const job of jobs) {
+    const worker: string = await jobQueue.work<never>(job.name, async (batch) => {
       try {
         for (const { data } of batch) await job.run(context, data);
       } catch (error) {
         log.error({ err: error, job: job.name }, 'job failed');
         throw error;
+      } finally {
+        // Left alone, a worker rests for two seconds after each job, however many are waiting.
+        jobQueue.notifyWorker(worker);
       }
     });
   }

@@ -20,5 +20,7 @@ export interface Listener {
 export interface Database extends Connection {
   transaction: <Result>(work: (connection: Connection) => Promise<Result>) => Promise<Result>;
   listen: (channel: string, listener: Listener) => Promise<void>;
+  /** Runs while no other process is changing the schema. */
+  underMigrationLock: (work: () => Promise<void>) => Promise<void>;
   close: () => Promise<void>;
 }

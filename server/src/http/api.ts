@@ -1,3 +1,4 @@
+import { normalizeIP } from '@fastify/rate-limit';
 import { errorBody } from '@marketplace/contract/errors';
 import { idempotencyKeyLength } from '@marketplace/contract/limits';
 import { fieldProblems } from '@marketplace/contract/problems';
@@ -64,7 +65,9 @@ function addRoute(server: FastifyInstance, context: Context, name: RouteName): v
     bodyLimit: route.maxUploadBytes,
     onRequest: (request) => admit(context, request, route.access),
     async handler(request, reply) {
-      const { caller, params, query, ip, headers } = request;
+      const { caller, params, query, headers } = request;
+      // One IPv6 customer has a whole network of addresses, and gets one allowance.
+      const ip = normalizeIP(request.ip ?? '');
       const body = request.body ?? Buffer.alloc(0);
       const language = languageOf(request);
       const commit = commitFor(context, request, name);

@@ -1,22 +1,31 @@
 import type { ErrorBody } from '@marketplace/contract/errors';
 import type { Language } from '@marketplace/contract/languages';
 import { text } from '@marketplace/contract/texts';
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyBaseLogger, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { Refusal } from '../core/refusal';
 import { translate } from '../core/translate';
+import { isDatabaseOutage } from '../db/outage';
+import { FileStoreOutage } from '../services/files/fileStore';
 import { languageOf } from './identify';
 
-/** What to tell the caller about an error, or nothing if the fault is ours. */
-function refusalOf(error: FastifyError | Refusal): Refusal | undefined {
+type Answer = Pick<Refusal, 'reason' | 'details'> & { status: number };
+
+/** What to tell the caller about an error. One that is not the caller's doing is logged. */
+export function answerTo(error: unknown, log: FastifyBaseLogger): Answer {
   if (error instanceof Refusal) return error;
-  const { statusCode = 500 } = error;
+  const { statusCode = 500 } = error as Partial<FastifyError>;
   if (statusCode === 413) return new Refusal(413, text('errors.tooLarge'));
   if (statusCode === 429) return new Refusal(429, text('errors.tooFast'));
-  return statusCode < 500 ? new Refusal(422, text('errors.unreadable')) : undefined;
+  if (statusCode < 500) return new Refusal(422, text('errors.unreadable'));
+
+  log.error({ err: error }, 'request failed');
+  if (error instanceof FileStoreOutage) return new Refusal(503, text('errors.photosUnavailable'));
+  if (isDatabaseOutage(error)) return new Refusal(503, text('errors.unavailable'));
+  return { status: 500, reason: text('errors.internal'), details: {} };
 }
 
 export function errorBodyOf(
-  { reason, details: { fields, recordId } }: Pick<Refusal, 'reason' | 'details'>,
+  { reason, details: { fields, recordId } }: Answer,
   language: Language,
 ): ErrorBody {
   return {
@@ -36,11 +45,11 @@ export function answerWithError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const refusal = refusalOf(error);
-  if (!refusal) request.log.error({ err: error }, 'request failed');
-  const answer = refusal ?? { status: 500, reason: text('errors.internal'), details: {} };
-  if (refusal?.details.retryAfterSeconds) {
-    void reply.header('retry-after', refusal.details.retryAfterSeconds);
-  }
-  void reply.code(answer.status).send(errorBodyOf(answer, languageOf(request)));
+  const answer = answerTo(error, request.log.child({ route: request.routeOptions.url }));
+  const { retryAfterSeconds } = answer.details;
+  if (retryAfterSeconds) void reply.header('retry-after', retryAfterSeconds);
+  void reply
+    .code(answer.status)
+    .header('cache-control', 'no-store')
+    .send(errorBodyOf(answer, languageOf(request)));
 }

@@ -1,5 +1,9 @@
 import websocket, { type WebSocket } from '@fastify/websocket';
-import { maxSocketFrameBytes } from '@marketplace/contract/limits';
+import {
+  maxSocketFrameBytes,
+  socketFramesPerMinute,
+  socketsPerAccount,
+} from '@marketplace/contract/limits';
 import {
   bearerProtocol,
   clientFrame,
@@ -16,12 +20,20 @@ import { listenToEvents, type LiveEvent } from '../core/events';
 import { callerOfToken } from '../modules/accounts/sessions';
 import { admit, bearerToken } from './identify';
 
-const closeCodes = { invalidFrame: 1008, tryAgain: 1013 };
+const closeCodes = { goingAway: 1001, invalidFrame: 1008, tryAgain: 1013 };
+/** A client that leaves this much unread is dropped, and catches up when it reconnects. */
+const maxUnreadBytes = 1_000_000;
+
+/** How long shutdown waits for a client to confirm that its socket is closed. */
+const farewellMs = 2000;
+const framesPerHeartbeat = (socketFramesPerMinute * heartbeatMs) / 60_000;
 
 interface Client {
   socket: WebSocket;
   caller: Caller;
   responsive: boolean;
+  /** Frames received since the last heartbeat. */
+  frames: number;
 }
 
 function tokenOf(request: FastifyRequest): string | undefined {
@@ -38,7 +50,8 @@ function readFrame(data: Buffer): ClientFrame | undefined {
 }
 
 function send({ socket }: Client, frame: ServerFrame): void {
-  socket.send(JSON.stringify(frame));
+  if (socket.bufferedAmount > maxUnreadBytes) socket.terminate();
+  else socket.send(JSON.stringify(frame));
 }
 
 /** Relays the events of every server process to the sockets that this one holds. */
@@ -69,17 +82,24 @@ export async function serveSocket(server: FastifyInstance, context: Context): Pr
       if (client.responsive) client.socket.ping();
       else client.socket.terminate();
       client.responsive = false;
+      client.frames = 0;
     }
   }, heartbeatMs);
   server.addHook('onClose', () => clearInterval(heartbeat));
 
   function welcome(socket: WebSocket, caller: Caller): void {
-    const client = { socket, caller, responsive: true };
+    const client = { socket, caller, responsive: true, frames: 0 };
     const siblings = clientsByUser.get(caller.userId) ?? new Set();
     clientsByUser.set(caller.userId, siblings.add(client));
+    if (context.rateLimits && siblings.size > socketsPerAccount) {
+      [...siblings].at(-socketsPerAccount - 1)?.socket.close(closeCodes.tryAgain);
+    }
 
     socket.on('pong', () => (client.responsive = true));
     socket.on('message', (data: Buffer) => {
+      if (context.rateLimits && ++client.frames > framesPerHeartbeat) {
+        return socket.close(closeCodes.tryAgain);
+      }
       if (readFrame(data)) send(client, { type: 'pong' });
       else socket.close(closeCodes.invalidFrame);
     });
@@ -90,6 +110,23 @@ export async function serveSocket(server: FastifyInstance, context: Context): Pr
   }
 
   await server.register(websocket, {
+    preClose(done) {
+      for (const socket of this.websocketServer.clients) socket.close(closeCodes.goingAway);
+      const giveUp = setTimeout(
+        () => everyClient().forEach(({ socket }) => socket.terminate()),
+        farewellMs,
+      );
+      this.websocketServer.close(() => {
+        clearTimeout(giveUp);
+        done();
+      });
+    },
+    errorHandler(error, socket, request) {
+      // After a frame that breaks the protocol or the size limit, `ws` is closing the socket itself.
+      if (socket.readyState !== socket.OPEN) return;
+      request.log.error({ err: error }, 'socket failed');
+      socket.close(closeCodes.tryAgain);
+    },
     options: {
       maxPayload: maxSocketFrameBytes,
       handleProtocols: (offered) => offered.has(bearerProtocol) && bearerProtocol,

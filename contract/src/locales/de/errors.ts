@@ -12,4 +12,7 @@ export default {
   tooLarge: 'Das ist zu groß zum Senden.',
   tooFast: 'Zu viele Versuche. Warten Sie kurz und versuchen Sie es erneut.',
   internal: 'Bei uns ist etwas schiefgelaufen. Versuchen Sie es gleich noch einmal.',
+  unavailable: 'Der Dienst ist gerade nicht verfügbar. Versuchen Sie es gleich noch einmal.',
+  photosUnavailable:
+    'Fotos können gerade nicht gespeichert oder angezeigt werden. Versuchen Sie es gleich noch einmal.',
 } satisfies Texts['errors'];

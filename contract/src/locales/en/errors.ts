@@ -10,4 +10,6 @@ export default {
   tooLarge: 'That is too large to send.',
   tooFast: 'Too many tries. Wait a moment, then try again.',
   internal: 'Something went wrong on our side. Try again in a moment.',
+  unavailable: 'The service is unavailable just now. Try again in a moment.',
+  photosUnavailable: 'Photos can’t be saved or shown just now. Try again in a moment.',
 };

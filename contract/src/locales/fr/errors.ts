@@ -12,4 +12,7 @@ export default {
   tooLarge: 'C’est trop volumineux pour être envoyé.',
   tooFast: 'Trop de tentatives. Patientez un instant, puis réessayez.',
   internal: 'Un problème est survenu de notre côté. Réessayez dans un instant.',
+  unavailable: 'Le service est momentanément indisponible. Réessayez dans un instant.',
+  photosUnavailable:
+    'Les photos ne peuvent être ni enregistrées ni affichées pour le moment. Réessayez dans un instant.',
 } satisfies Texts['errors'];

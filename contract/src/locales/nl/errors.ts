@@ -12,4 +12,7 @@ export default {
   tooLarge: 'Dat is te groot om te versturen.',
   tooFast: 'Te veel pogingen. Wacht even en probeer het opnieuw.',
   internal: 'Er ging bij ons iets mis. Probeer het zo opnieuw.',
+  unavailable: 'De dienst is even niet beschikbaar. Probeer het zo opnieuw.',
+  photosUnavailable:
+    'Foto’s kunnen nu even niet worden opgeslagen of getoond. Probeer het zo opnieuw.',
 } satisfies Texts['errors'];

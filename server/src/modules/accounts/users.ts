@@ -3,13 +3,14 @@ import { text } from '@marketplace/contract/texts';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../core/context';
 import { conflict, found } from '../../core/refusal';
+import type { Connection } from '../../db/database';
 import { users } from '../../db/schema/accounts';
 import { stores } from '../../db/schema/stores';
 import { given, prepared } from '../../db/statements';
 
 /** Returns the new user's id. */
 export async function createUser(
-  { db }: Context,
+  { db }: Connection,
   details: typeof users.$inferInsert,
 ): Promise<string> {
   const [user] = await db

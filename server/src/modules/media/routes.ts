@@ -43,7 +43,7 @@ export const mediaHandlers: Handlers<typeof mediaRoutes> = {
     const { key, audience } = found(visible);
     const rendition = thumbnailWidths.find((size) => size >= width) ?? 'full';
     return {
-      bytes: await files.get(fileName(key, rendition)),
+      bytes: found(await files.get(fileName(key, rendition))),
       headers: {
         'cache-control': audience === 'public' ? 'public, max-age=604800, immutable' : 'no-store',
       },

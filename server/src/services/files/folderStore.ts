@@ -7,10 +7,14 @@ export function folderStore(root: string): FileStore {
   const pathOf = (name: string): string => join(root, name.slice(0, 2), name);
   return {
     async put(name, bytes) {
-      await mkdir(dirname(pathOf(name)), { recursive: true });
+      await mkdir(dirname(pathOf(name)), { recursive: true, mode: 0o700 });
       await writeFile(pathOf(name), bytes, { flush: true });
     },
-    get: (name) => readFile(pathOf(name)),
+    get: (name) =>
+      readFile(pathOf(name)).catch((error: NodeJS.ErrnoException) => {
+        if (error.code === 'ENOENT') return undefined;
+        throw error;
+      }),
     remove: (name) => rm(pathOf(name), { force: true }),
   };
 }
