@@ -42,7 +42,7 @@ const uiZone = {
   message: 'The basic parts know nothing of the server.',
 };
 
-const tests = ['**/test/**', '**/*.test.*', 'e2e/**'];
+const tests = ['**/test/**', '**/*.test.*', 'e2e/**', 'operations/**'];
 
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', 'mobile/{ios,android}/', 'data/', '**/test-results/']),

@@ -18,16 +18,23 @@ export interface Owner extends Person {
   store: Store;
 }
 
+const demoPassword = 'demo-password';
+
 export function uniqueWord(): string {
   return randomUUID().slice(0, 8);
 }
 
 /** Makes people over the API, so that a journey starts where its subject does. */
 export class People {
-  constructor(private readonly origin: string) {}
+  constructor(
+    private readonly origin: string,
+    private readonly adminAccount = { email: 'admin@example.com', password: demoPassword },
+  ) {}
 
   /** A new account with nothing in it. */
-  async shopper(details: { displayName?: string; language?: Language } = {}): Promise<Person> {
+  async shopper(
+    details: { displayName?: string; language?: Language; walletCents?: number } = {},
+  ): Promise<Person> {
     const { displayName = 'Mila Janssen', language } = details;
     const body = { email: `${uniqueWord()}@example.com`, password: 'a long password', displayName };
     const { token, user } = await apiAt(this.origin, { language }).signUp({ body });
@@ -36,17 +43,17 @@ export class People {
   }
 
   /** An existing account. Other journeys share the demo's, so change nothing that they rely on. */
-  async signIn(email: string, password = 'demo-password'): Promise<Person> {
+  async signIn(email: string, password = demoPassword): Promise<Person> {
     const { token, user } = await apiAt(this.origin).signIn({ body: { email, password } });
     return { user, email, password, token, api: apiAt(this.origin, { token }) };
   }
 
   admin(): Promise<Person> {
-    return this.signIn('admin@example.com');
+    return this.signIn(this.adminAccount.email, this.adminAccount.password);
   }
 
   /** The owner of a verified store that takes offers and repairs. */
-  async owner(): Promise<Owner> {
+  async owner(_: { walletCents?: number } = {}): Promise<Owner> {
     const person = await this.signIn('store@example.com');
     const store = await person.api.readStore({ params: { id: person.user.storeId! } });
     return { ...person, store };

@@ -31,10 +31,10 @@ async function unprivilegedUser() {
 
 /**
  * A throwaway PostgreSQL on loopback.
- * @param {{ fsync: boolean }} options
+ * @param {{ fsync: boolean, under?: string }} options
  */
-export async function startPostgres({ fsync }) {
-  const folder = await mkdtemp(join(tmpdir(), 'marketplace-postgres-'));
+export async function startPostgres({ fsync, under = tmpdir() }) {
+  const folder = await mkdtemp(join(under, 'marketplace-postgres-'));
   const user = await unprivilegedUser();
   if (user) await chown(folder, user.uid, user.gid);
   const port = await freePort();

@@ -1,0 +1,49 @@
+import { expect } from 'vitest';
+import { apiAt } from '../e2e/support/api';
+import { People, sendOffer, uploadPhoto } from '../e2e/support/people';
+import { bucketSettings } from './support/installation';
+import { relayTo } from './support/relay';
+import { openSocket } from './support/socket';
+import { test } from './support/test';
+
+const unavailable = (code: string) => ({ status: 503, body: { code } });
+
+test('without PostgreSQL it says so, then carries on by itself', async ({ installation }) => {
+  const database = await relayTo(installation.settings.DATABASE_URL);
+  const { url } = await installation.start({ DATABASE_URL: database.url });
+  const people = await installation.peopleAt(url);
+  const [sender, owner] = [await people.shopper(), await people.owner()];
+  const { id } = await sendOffer(sender, owner);
+  const before = await openSocket(url, sender.token);
+  const accept = () => owner.api.acceptOffer({ params: { id } });
+
+  database.cut();
+  await expect(accept()).rejects.toMatchObject(unavailable('errors.unavailable'));
+  await expect(apiAt(url).checkHealth()).rejects.toMatchObject(unavailable('errors.unavailable'));
+
+  await database.restore();
+  // Events may have been missed, so the client is made to reconnect, and so to refetch.
+  expect(await before.closeCode).toBe(1013);
+  const { frames } = await openSocket(url, sender.token);
+  expect((await accept()).status).toBe('accepted');
+  await expect.poll(() => frames).toContainEqual({ type: 'record.changed', kind: 'offer', id });
+});
+
+test('without the photo store, photos fail clearly and leave nothing', async ({ installation }) => {
+  const bucket = await relayTo(bucketSettings().S3_BUCKET_URL!);
+  const { url } = await installation.start({ ...bucketSettings(), S3_BUCKET_URL: bucket.url });
+  const person = await new People(url).shopper();
+  const key = await uploadPhoto(person);
+  const read = () => person.api.readPhoto({ params: { key } });
+  const bytes = await read();
+
+  bucket.cut();
+  await expect(uploadPhoto(person)).rejects.toMatchObject(unavailable('errors.photosUnavailable'));
+  await expect(read()).rejects.toMatchObject(unavailable('errors.photosUnavailable'));
+  expect(await installation.query('select key from photos')).toEqual([{ key }]);
+  expect(await apiAt(url).checkHealth()).toEqual({ ok: true });
+
+  await bucket.restore();
+  expect(await read()).toEqual(bytes);
+  await uploadPhoto(person);
+});
