@@ -6,7 +6,7 @@ import { People } from '../e2e/support/people';
 import { drawnPhoto } from '../e2e/support/photos';
 import { freePort } from '../scripts/support/ports.js';
 import { bucketSettings, runCommand, type Settings } from './support/installation';
-import { openSocket } from './support/socket';
+import { openSocket } from '../server/test/support/socket';
 import { test } from './support/test';
 
 test('serve names the setting at fault, and repeats no secret', async ({ installation }) => {
@@ -80,7 +80,7 @@ test('a second process on an embedded database is refused', async ({ installatio
 test('shutdown finishes the request under way and tells sockets', async ({ installation }) => {
   const server = await installation.start();
   const { token } = await new People(server.url).shopper();
-  const { closeCode } = await openSocket(server.url, token);
+  const { closed } = await openSocket(server, { token });
   const { buffer } = await drawnPhoto();
 
   const upload = request(`${server.url}/api/media`, {
@@ -93,7 +93,7 @@ test('shutdown finishes the request under way and tells sockets', async ({ insta
   });
   await once(upload, 'continue');
   const stopped = server.stop('SIGTERM');
-  expect(await closeCode).toBe(1001);
+  expect(await closed).toBe(1001);
 
   upload.end(buffer);
   const [response] = (await once(upload, 'response')) as [IncomingMessage];

@@ -3,7 +3,7 @@ import { apiAt } from '../e2e/support/api';
 import { People, sendOffer, uploadPhoto } from '../e2e/support/people';
 import { bucketSettings } from './support/installation';
 import { relayTo } from './support/relay';
-import { openSocket } from './support/socket';
+import { openSocket } from '../server/test/support/socket';
 import { test } from './support/test';
 
 const unavailable = (code: string) => ({ status: 503, body: { code } });
@@ -14,7 +14,7 @@ test('without PostgreSQL it says so, then carries on by itself', async ({ instal
   const people = await installation.peopleAt(url);
   const [sender, owner] = [await people.shopper(), await people.owner()];
   const { id } = await sendOffer(sender, owner);
-  const before = await openSocket(url, sender.token);
+  const before = await openSocket({ url }, sender);
   const accept = () => owner.api.acceptOffer({ params: { id } });
 
   database.cut();
@@ -23,8 +23,8 @@ test('without PostgreSQL it says so, then carries on by itself', async ({ instal
 
   await database.restore();
   // Events may have been missed, so the client is made to reconnect, and so to refetch.
-  expect(await before.closeCode).toBe(1013);
-  const { frames } = await openSocket(url, sender.token);
+  expect(await before.closed).toBe(1013);
+  const { frames } = await openSocket({ url }, sender);
   expect((await accept()).status).toBe('accepted');
   await expect.poll(() => frames).toContainEqual({ type: 'record.changed', kind: 'offer', id });
 });

@@ -3,7 +3,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { apiAt, type Refusal } from '../e2e/support/api';
 import { sendOffer, uploadPhoto, type People, type Person } from '../e2e/support/people';
 import { bucketSettings, newInstallation, type Installation } from './support/installation';
-import { openSocket } from './support/socket';
+import { openSocket } from '../server/test/support/socket';
 
 let installation: Installation;
 let origins: string[];
@@ -30,7 +30,7 @@ test('each migration ran once', async () => {
 
 test('an offer sent to one server arrives, photo and all, on another', async () => {
   const [sender, owner] = [await people.shopper(), await people.owner()];
-  const { frames } = await openSocket(origins[1]!, owner.token);
+  const { frames } = await openSocket({ url: origins[1]! }, owner);
   const { id, imageKeys } = await sendOffer(sender, owner);
 
   await expect.poll(() => frames).toContainEqual({ type: 'record.changed', kind: 'offer', id });
@@ -40,9 +40,9 @@ test('an offer sent to one server arrives, photo and all, on another', async () 
 
 test('signing out on one server closes the socket on another', async () => {
   const person = await people.shopper();
-  const { closeCode } = await openSocket(origins[1]!, person.token);
+  const { closed } = await openSocket({ url: origins[1]! }, person);
   await person.api.signOut();
-  expect(await closeCode).toBe(sessionEndedCloseCode);
+  expect(await closed).toBe(sessionEndedCloseCode);
   await expect(onServer(2, person).readAccount()).rejects.toMatchObject({ status: 401 });
 });
 

@@ -2,12 +2,12 @@ import type { ErrorBody } from '@marketplace/contract/errors';
 import type { Language } from '@marketplace/contract/languages';
 import {
   idempotencyHeader,
-  routeUrl,
   type Route,
   type RouteInput,
   type RouteOutput,
 } from '@marketplace/contract/route';
 import { routes, type RouteName } from '@marketplace/contract/routes';
+import { apiClient } from '../../server/test/support/client';
 
 type Input<R extends Route> = Partial<RouteInput<R>> & { bytes?: Buffer; idempotencyKey?: string };
 type Output<R extends Route> = R extends { download: string } ? Buffer : RouteOutput<R>;
@@ -31,25 +31,21 @@ export class Refusal extends Error {
 
 /** Calls the server at `origin`. Any answer but a success throws a `Refusal`. */
 export function apiAt(origin: string, caller: { token?: string; language?: Language } = {}): Api {
-  async function call(route: Route, input: Input<Route> = {}): Promise<unknown> {
-    const headers = new Headers({ 'accept-language': caller.language ?? 'en' });
-    if (caller.token) headers.set('authorization', `Bearer ${caller.token}`);
-    if (input.idempotencyKey) headers.set(idempotencyHeader, input.idempotencyKey);
-    const json = route.body && JSON.stringify(input.body ?? {});
-    if (json) headers.set('content-type', 'application/json');
-    if (input.bytes) headers.set('content-type', 'image/jpeg');
+  const { request } = apiClient(origin, caller.token);
 
-    const response = await fetch(origin + routeUrl(route, input), {
-      method: route.method,
-      headers,
-      body: input.bytes ? new Uint8Array(input.bytes) : json,
-    });
-    if (!response.ok)
+  async function call(name: RouteName, { idempotencyKey, ...input }: Input<Route> = {}) {
+    const route: Route = routes[name];
+    const headers = {
+      'accept-language': caller.language ?? 'en',
+      ...(idempotencyKey && { [idempotencyHeader]: idempotencyKey }),
+    };
+    const response = await request(name, { ...input, headers });
+    if (!response.ok) {
       throw new Refusal(route, response.status, (await response.json()) as ErrorBody);
+    }
     return route.download ? Buffer.from(await response.arrayBuffer()) : response.json();
   }
 
-  return Object.fromEntries(
-    Object.entries(routes).map(([name, route]) => [name, call.bind(null, route)]),
-  ) as Api;
+  const names = Object.keys(routes) as RouteName[];
+  return Object.fromEntries(names.map((name) => [name, call.bind(null, name)])) as Api;
 }

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { OfferParty } from '@marketplace/contract/offerFlow';
 import type { OfferSummary } from '@marketplace/contract/offers';
-import { openSocket } from '../support/socket';
+import { openSocket } from '../../server/test/support/socket';
 import { patienceMs, type PersistentClient } from './persistentClient';
 
 /**
@@ -22,7 +22,9 @@ export function liveView(client: PersistentClient, role: OfferParty) {
 
   async function stayConnected() {
     while (!closed) {
-      const connection = await openSocket(client.nextOrigin(), client.token).catch(() => undefined);
+      const connection = await openSocket({ url: client.nextOrigin() }, client).catch(
+        () => undefined,
+      );
       if (connection) {
         hangUp = () => connection.socket.terminate();
         if (closed) return hangUp();
@@ -30,7 +32,7 @@ export function liveView(client: PersistentClient, role: OfferParty) {
           if (connection.frames.pop()?.type === 'record.changed') readAgain();
         });
         readAgain();
-        await connection.closeCode;
+        await connection.closed;
         if (!closed) client.tally.reconnections++;
       }
       await sleep(200);

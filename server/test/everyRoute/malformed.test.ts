@@ -1,0 +1,132 @@
+import { errorBody } from '@marketplace/contract/errors';
+import { idempotencyHeader, type Route } from '@marketplace/contract/route';
+import { clientFrame } from '@marketplace/contract/socket';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { transact } from '../../src/core/transaction';
+import { startSession } from '../../src/modules/accounts/sessions';
+import { openSocket } from '../support/socket';
+import { everyRoute, jsonSchemaOf, sampleOf, send, soundRequest, type Request } from './requests';
+import { buildWorld } from './world';
+
+const seed = Number(process.env.SEED ?? 7);
+const nilId = '00000000-0000-0000-0000-000000000000';
+
+const badTexts = ['', ' ', 'a\0b', "'; drop table users; --", '%_\\', ':* & | ! (', '__proto__'];
+badTexts.push('x'.repeat(3000), '😀'.repeat(40), '\u0301', nilId, '0000-01-01', '2027-02-30');
+badTexts.push('9999-12-31', '-1', '1.5', '2147483648', '9007199254740991', '1e400', 'NaN');
+const badNumbers = [-1, 0, 0.5, 2 ** 31, -(2 ** 31) - 1, Number.MAX_SAFE_INTEGER, 1e308];
+const badValues = [...badTexts, '\ud800', ...badNumbers, null, true, [], [null], [nilId], {}];
+
+// A cursor is a list of sort values, so these get past its decoding.
+const sortValues = [
+  'a\0b',
+  '\ud800',
+  '',
+  '0000-01-01T00:00:00.000Z',
+  0.5,
+  2 ** 53 - 1,
+  1e308,
+  null,
+];
+const badCursors = sortValues
+  .flatMap((value) => [[value], [value, nilId], [true, value], [0, value], [0, value, nilId]])
+  .map((position) => Buffer.from(JSON.stringify(position)).toString('base64url'));
+
+const badBodies = [
+  '{',
+  'null',
+  '[]',
+  '"text"',
+  '{"__proto__":{"isAdmin":true}}',
+  '\0',
+  '\xff\xd8\xff',
+];
+badBodies.push('['.repeat(30_000) + ']'.repeat(30_000));
+
+const badHeaders: Record<string, string>[] = [
+  { 'content-type': 'text/plain' },
+  { 'content-type': ';;;' },
+  { 'accept-language': ';q=,*;q=NaN,__proto__' },
+  { [idempotencyHeader]: 'k'.repeat(1000) },
+  { [idempotencyHeader]: 'ÿ' },
+];
+
+/** The sound request with one thing wrong at a time, and then with random bodies. */
+function* malformed(route: Route, sound: Request): Generator<Request> {
+  for (const part of ['params', 'query'] as const) {
+    for (const name of Object.keys(route[part]?.shape ?? {})) {
+      for (const value of name === 'cursor' ? [...badTexts, ...badCursors] : badTexts) {
+        yield { ...sound, [part]: { ...sound[part], [name]: value } };
+      }
+    }
+  }
+  for (const headers of badHeaders) yield { ...sound, headers };
+  if (route.method === 'GET') return;
+
+  for (const body of badBodies) yield { ...sound, body: Buffer.from(body, 'latin1') };
+  const names = Object.keys((route.body && jsonSchemaOf(route.body).properties) ?? {});
+  for (const name of names) {
+    for (const value of badValues)
+      yield { ...sound, body: { ...(sound.body as object), [name]: value } };
+  }
+  const fields = Object.fromEntries(names.map((name) => [name, fc.jsonValue()]));
+  for (const body of fc.sample(fc.record(fields, { requiredKeys: [] }), {
+    seed,
+    numRuns: names.length * 3,
+  })) {
+    yield { ...sound, body };
+  }
+}
+
+const world = await buildWorld();
+
+// A route may end the session that calls it.
+const newSession = ({ id }: { id: string }) =>
+  transact(world.server.context, (tx) => startSession(tx, id));
+
+test.each(everyRoute)('%s never fails on a malformed request', async (_, route) => {
+  const callers = route.access === 'admin' ? [world.admin] : world.parties;
+  const sessions = await Promise.all(callers.map(newSession));
+  const failures: string[] = [];
+  for (const request of malformed(route, soundRequest(route, world))) {
+    for (const { token } of sessions) {
+      const { status, text } = await send(world, route, request, token);
+      const isClear = status < 400 || errorBody.safeParse(JSON.parse(text)).success;
+      if (status >= 500 || !isClear)
+        failures.push(`${status} ${JSON.stringify(request).slice(0, 300)}`);
+    }
+  }
+  expect(failures).toEqual([]);
+});
+
+function* malformedFrames(): Generator<string | Buffer> {
+  yield* badBodies.map((body) => Buffer.from(body, 'latin1'));
+  for (const schema of clientFrame.options.map(jsonSchemaOf)) {
+    const sound = sampleOf(schema, world.fields) as object;
+    for (const name of Object.keys(schema.properties ?? {})) {
+      for (const value of badValues) yield JSON.stringify({ ...sound, [name]: value });
+    }
+  }
+  yield* fc.sample(fc.json(), { seed, numRuns: 30 });
+}
+
+test('a malformed frame is refused, or closes only its own socket', async () => {
+  const session = await newSession(world.parties[0]!);
+  const open = async () => (await openSocket(world.server, session)).socket;
+  const bystander = await open();
+
+  for (const frame of malformedFrames()) {
+    const socket = await open();
+    const outcome = new Promise<string | number>((resolve) => {
+      socket.on('close', resolve).on('message', (data) => resolve(data.toString()));
+    });
+    socket.send(frame);
+    expect(String(await outcome), frame.toString().slice(0, 200)).toMatch(/^(100[89]$|\{)/);
+    socket.terminate();
+  }
+
+  expect(world.loggedErrors).toEqual([]);
+  expect(bystander.readyState).toBe(bystander.OPEN);
+  bystander.terminate();
+});

@@ -1,0 +1,83 @@
+import { routeUrl, type Route } from '@marketplace/contract/route';
+import { routes } from '@marketplace/contract/routes';
+import { z } from 'zod';
+import type { World } from './world';
+
+export const everyRoute: [string, Route][] = Object.entries(routes);
+
+type Values = Record<string, unknown>;
+type Schema = z.core.JSONSchema.JSONSchema;
+
+export interface Request {
+  params: Values;
+  query: Values;
+  body?: unknown;
+  headers?: Record<string, string>;
+}
+
+/** `/admin/stores/:id/verify` is about one of the `stores`. */
+export function collectionOf(route: Route, param = '\\w+'): string | undefined {
+  return new RegExp(`([\\w-]+)/:${param}`).exec(route.path)?.[1];
+}
+
+export function jsonSchemaOf(schema: z.ZodType): Schema {
+  return z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' });
+}
+
+/** A value that the schema allows. Fields that the world knows by name get a real one. */
+export function sampleOf(schema: Schema, known: Values): unknown {
+  const [choice] = schema.oneOf ?? schema.anyOf ?? [];
+  if (choice) return sampleOf(choice, known);
+  if (schema.enum ?? schema.const) return schema.enum?.[0] ?? schema.const;
+  switch (schema.type) {
+    case 'object':
+      return Object.fromEntries(
+        Object.entries(schema.properties ?? {})
+          .filter(([name]) => schema.required?.includes(name))
+          .map(([name, field]) => [name, known[name] ?? sampleOf(field as Schema, known)]),
+      );
+    case 'array':
+      return schema.minItems ? [sampleOf(schema.items as Schema, known)] : [];
+    case 'integer':
+    case 'number':
+      return Math.max(1, schema.minimum ?? 1);
+    case 'boolean':
+      return true;
+    default:
+      return schema.format === 'uuid' ? crypto.randomUUID() : 'Some plain text';
+  }
+}
+
+/** A request that passes validation, about the world's records, so that it reaches the handler. */
+export function soundRequest(route: Route, world: World): Request {
+  const params = Object.fromEntries(
+    Object.keys(route.params?.shape ?? {}).map((name) => {
+      const id = world.records[collectionOf(route, name) ?? ''];
+      if (!id) throw new Error(`Add a record for :${name} in ${route.path} to world.ts`);
+      return [name, id];
+    }),
+  );
+  const sound = (schema?: z.ZodType) => {
+    const value = schema && sampleOf(jsonSchemaOf(schema), world.fields);
+    const { error } = schema?.safeParse(value) ?? {};
+    if (error) throw new Error(`Add a field for ${route.path} to world.ts: ${error.message}`);
+    return value;
+  };
+  const body = route.maxUploadBytes ? world.photoBytes : sound(route.body);
+  return { params, query: (sound(route.query) ?? {}) as Values, body };
+}
+
+export async function send(world: World, route: Route, request: Request, token?: string) {
+  const { body } = request;
+  const response = await fetch(world.server.url + routeUrl(route, request), {
+    method: route.method,
+    redirect: 'manual',
+    headers: {
+      ...(body !== undefined && { 'content-type': 'application/json' }),
+      ...(token && { authorization: `Bearer ${token}` }),
+      ...request.headers,
+    },
+    body: Buffer.isBuffer(body) ? body : JSON.stringify(body),
+  });
+  return { status: response.status, text: await response.text() };
+}

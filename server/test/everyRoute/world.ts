@@ -1,0 +1,42 @@
+import { createLog } from '../../src/cli/log';
+import { sendOffer } from '../support/offers';
+import { signUp, signUpAdmin, signUpOwner } from '../support/people';
+import { plainImage } from '../support/photos';
+import { startTestServer } from '../support/server';
+
+const secret = 'Confidential';
+
+/** A shopper and a store, with one of every kind of record between them. */
+export async function buildWorld() {
+  const loggedErrors: string[] = [];
+  const log = createLog('error', { write: (line) => loggedErrors.push(line) });
+  const server = await startTestServer({}, { log });
+  const [shopper, owner] = [await signUp(server), await signUpOwner(server)];
+  const offer = await sendOffer(shopper, owner.storeId, { title: secret });
+
+  /** By the name that stands before an id in a path. */
+  const records: Record<string, string | undefined> = {
+    media: offer.imageKeys[0],
+    offers: offer.id,
+    stores: owner.storeId,
+  };
+  /** Fields of a request for which not just any value will do. */
+  const fields = {
+    categoryId: offer.categoryId,
+    email: 'someone@example.com',
+    imageKeys: offer.imageKeys,
+    storeId: owner.storeId,
+  };
+
+  return {
+    server,
+    loggedErrors,
+    parties: [shopper, owner],
+    admin: await signUpAdmin(server),
+    records,
+    fields,
+    photoBytes: await plainImage().jpeg().toBuffer(),
+    secrets: [secret, offer.id, shopper.email],
+  };
+}
+export type World = Awaited<ReturnType<typeof buildWorld>>;
