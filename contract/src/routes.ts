@@ -1,19 +1,25 @@
 import { accountRoutes } from './accounts';
+import { adminRoutes } from './admin';
 import { categoryRoutes } from './categories';
 import { healthRoutes } from './health';
 import { mediaRoutes } from './media';
 import { offerRoutes } from './offers';
+import { ownStoreRoutes } from './ownStore';
 import { storeRoutes } from './stores';
+import { supportRoutes } from './support';
 import { walletRoutes } from './wallet';
 
 /** Every route. The app imports an area's own instead, so that a screen loads only what it uses. */
 export const routes = {
   ...accountRoutes,
+  ...adminRoutes,
   ...categoryRoutes,
   ...healthRoutes,
   ...mediaRoutes,
   ...offerRoutes,
+  ...ownStoreRoutes,
   ...storeRoutes,
+  ...supportRoutes,
   ...walletRoutes,
 };
 export type RouteName = keyof typeof routes;

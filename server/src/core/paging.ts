@@ -1,7 +1,7 @@
 import type { Page } from '@marketplace/contract/fields';
 import { largestCount, pageSize } from '@marketplace/contract/limits';
 import { text } from '@marketplace/contract/texts';
-import { asc, desc, sql, type SQL } from 'drizzle-orm';
+import { asc, desc, gt, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import { subquery } from '../db/statements';
@@ -43,6 +43,13 @@ export function byTime(
   const [lastTime, lastId] = readCursor(cursor, timePosition);
   const beyond = sql.raw(first === 'newest' ? '<' : '>');
   return { after: sql`(${time}, ${id}) ${beyond} (${lastTime}, ${lastId})`, order };
+}
+
+const textPosition = z.tuple([z.string().regex(/^[^\0]*$/)]);
+
+/** The starting point of a list by a unique text. Its position is `[text]`. */
+export function afterText(column: PgColumn, cursor: string | undefined): SQL | undefined {
+  return cursor ? gt(column, readCursor(cursor, textPosition)[0]) : undefined;
 }
 
 /** A count for a badge, which stops just past `largestCount`. */

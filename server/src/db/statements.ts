@@ -34,3 +34,8 @@ export function onlyRow<Row>([row]: Row[]): Row {
   if (row === undefined) throw new Error('The statement returned no row');
   return row;
 }
+
+/** Drizzle wraps the driver's error, which carries the SQLSTATE. */
+export function isUniqueViolation(error: unknown): boolean {
+  return (error as { cause?: { code?: string } }).cause?.code === '23505';
+}

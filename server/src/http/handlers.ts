@@ -1,18 +1,22 @@
 import type { routes } from '@marketplace/contract/routes';
 import type { Handlers } from '../core/handlers';
 import { accountHandlers } from '../modules/accounts/routes';
+import { adminHandlers } from '../modules/admin/routes';
 import { categoryHandlers } from '../modules/categories/routes';
 import { mediaHandlers } from '../modules/media/routes';
 import { offerHandlers } from '../modules/offers/routes';
 import { storeHandlers } from '../modules/stores/routes';
+import { supportHandlers } from '../modules/support/routes';
 import { walletHandlers } from '../modules/wallet/routes';
 
 export const handlers: Handlers<typeof routes> = {
   ...accountHandlers,
+  ...adminHandlers,
   ...categoryHandlers,
   ...mediaHandlers,
   ...offerHandlers,
   ...storeHandlers,
+  ...supportHandlers,
   ...walletHandlers,
 
   async checkHealth(_, { executeSql }) {

@@ -1,25 +1,31 @@
 import accounts from './accounts';
+import admin from './admin';
 import app from './app';
 import auth from './auth';
 import countries from './countries';
 import errors from './errors';
 import fields from './fields';
 import media from './media';
+import myStore from './myStore';
 import offers from './offers';
 import profile from './profile';
 import stores from './stores';
+import support from './support';
 import wallet from './wallet';
 
 export default {
   accounts,
+  admin,
   app,
   auth,
   countries,
   errors,
   fields,
   media,
+  myStore,
   offers,
   profile,
   stores,
+  support,
   wallet,
 };

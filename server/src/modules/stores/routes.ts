@@ -1,8 +1,10 @@
+import type { ownStoreRoutes } from '@marketplace/contract/ownStore';
 import type { storeRoutes } from '@marketplace/contract/stores';
 import type { Handlers } from '../../core/handlers';
 import { listRecentStores, listStores, readVerifiedStore } from './directory';
+import { createStore, editStore, readOwnStore } from './ownStore';
 
-export const storeHandlers: Handlers<typeof storeRoutes> = {
+export const storeHandlers: Handlers<typeof storeRoutes & typeof ownStoreRoutes> = {
   listStores: ({ caller, query }, context) => listStores(context, query, caller?.userId),
 
   listRecentStores: async ({ caller, query }, context) => ({
@@ -11,4 +13,8 @@ export const storeHandlers: Handlers<typeof storeRoutes> = {
   }),
 
   readStore: ({ params }, context) => readVerifiedStore(context, params.id),
+
+  createStore: ({ caller, body, commit }) => commit((tx) => createStore(tx, caller.userId, body)),
+  readOwnStore: ({ caller }, context) => readOwnStore(context, caller.userId),
+  editStore: ({ caller, body, commit }) => commit((tx) => editStore(tx, caller.userId, body)),
 };

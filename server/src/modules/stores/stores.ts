@@ -1,4 +1,5 @@
-import { foldForSearch, searchableText } from '@marketplace/contract/search';
+import { slugOf } from '@marketplace/contract/ownStore';
+import { searchableText } from '@marketplace/contract/search';
 import { storeTakes, type StoreService } from '@marketplace/contract/stores';
 import { text } from '@marketplace/contract/texts';
 import { eq } from 'drizzle-orm';
@@ -20,8 +21,7 @@ export function namingOf(store: { name: string; city: string }): {
   slug: string;
   searchText: string;
 } {
-  const words = foldForSearch(store.name).match(/[\p{L}\p{N}]+/gu) ?? [];
-  return { slug: words.join('-'), searchText: searchableText(store.name, store.city) };
+  return { slug: slugOf(store.name), searchText: searchableText(store.name, store.city) };
 }
 
 /** The store that an offer or a repair is addressed to, if this person may send it one. */
