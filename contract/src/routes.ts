@@ -1,4 +1,5 @@
 import { accountRoutes } from './accounts';
+import { addressRoutes } from './addresses';
 import { adminRoutes } from './admin';
 import { categoryRoutes } from './categories';
 import { healthRoutes } from './health';
@@ -12,6 +13,7 @@ import { walletRoutes } from './wallet';
 /** Every route. The app imports an area's own instead, so that a screen loads only what it uses. */
 export const routes = {
   ...accountRoutes,
+  ...addressRoutes,
   ...adminRoutes,
   ...categoryRoutes,
   ...healthRoutes,

@@ -1,5 +1,6 @@
 import type { routes } from '@marketplace/contract/routes';
 import type { Handlers } from '../core/handlers';
+import { addressHandlers } from '../modules/accounts/addresses';
 import { accountHandlers } from '../modules/accounts/routes';
 import { adminHandlers } from '../modules/admin/routes';
 import { categoryHandlers } from '../modules/categories/routes';
@@ -11,6 +12,7 @@ import { walletHandlers } from '../modules/wallet/routes';
 
 export const handlers: Handlers<typeof routes> = {
   ...accountHandlers,
+  ...addressHandlers,
   ...adminHandlers,
   ...categoryHandlers,
   ...mediaHandlers,

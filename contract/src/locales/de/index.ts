@@ -1,5 +1,6 @@
 import type { Texts } from '../../texts';
 import accounts from './accounts';
+import addresses from './addresses';
 import admin from './admin';
 import app from './app';
 import auth from './auth';
@@ -16,6 +17,7 @@ import wallet from './wallet';
 
 export default {
   accounts,
+  addresses,
   admin,
   app,
   auth,

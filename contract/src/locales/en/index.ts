@@ -1,4 +1,5 @@
 import accounts from './accounts';
+import addresses from './addresses';
 import admin from './admin';
 import app from './app';
 import auth from './auth';
@@ -15,6 +16,7 @@ import wallet from './wallet';
 
 export default {
   accounts,
+  addresses,
   admin,
   app,
   auth,
