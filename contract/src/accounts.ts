@@ -39,6 +39,12 @@ export type User = z.infer<typeof user>;
 export const session = z.object({ token: z.string(), user }).meta({ id: 'Session' });
 export type Session = z.infer<typeof session>;
 
+export const signInMethods = z.object({
+  providerName: z.string().nullable().describe('The outside account provider, if there is one'),
+  passwordReset: z.boolean(),
+});
+export type SignInMethods = z.infer<typeof signInMethods>;
+
 export const signUpForm = z.object({
   email,
   password: newPassword,
@@ -46,6 +52,15 @@ export const signUpForm = z.object({
 });
 
 export const signInForm = z.object({ email, password: knownPassword });
+
+export const nameForm = signUpForm.pick({ displayName: true });
+export const passwordChangeForm = z.object({ currentPassword: knownPassword, newPassword });
+
+export const resetLinkMinutes = 60;
+/** The page of the app that a reset mail links to, with `?token=`. */
+export const resetPasswordPage = 'reset-password';
+export const forgotPasswordForm = z.object({ email });
+export const passwordResetForm = z.object({ newPassword });
 
 export const accountRoutes = defineRoutes({
   signUp: {
@@ -78,5 +93,44 @@ export const accountRoutes = defineRoutes({
     summary: 'The signed-in person',
     access: 'user',
     response: user,
+  },
+  updateAccount: {
+    method: 'PATCH',
+    path: '/account',
+    summary: 'Change the name or the language',
+    access: 'user',
+    body: nameForm.extend({ language }).partial(),
+    response: user,
+  },
+  changePassword: {
+    method: 'POST',
+    path: '/auth/password',
+    summary: 'Change the password, and end every other session',
+    access: 'user',
+    body: passwordChangeForm,
+    response: done,
+  },
+  requestPasswordReset: {
+    method: 'POST',
+    path: '/auth/forgot-password',
+    summary: 'Mail a reset link. The answer is the same for an unknown address',
+    access: 'anyone',
+    body: forgotPasswordForm,
+    response: done,
+  },
+  resetPassword: {
+    method: 'POST',
+    path: '/auth/reset-password',
+    summary: 'Set a password with the token of a reset link, and end every session',
+    access: 'anyone',
+    body: passwordResetForm.extend({ token: z.string().max(200) }),
+    response: done,
+  },
+  listSignInMethods: {
+    method: 'GET',
+    path: '/auth/methods',
+    summary: 'What this server offers besides signing in with a password',
+    access: 'anyone',
+    response: signInMethods,
   },
 });

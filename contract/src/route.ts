@@ -17,6 +17,8 @@ export interface Route {
   response?: z.ZodType;
   /** Answers with a file of this media type in place of JSON. */
   download?: string;
+  /** Answers 303, for a browser to follow. */
+  redirects?: true;
   /** Answers 201. */
   creates?: true;
   /** Honours `Idempotency-Key`. */

@@ -2,6 +2,7 @@ import { accountRoutes } from './accounts';
 import { addressRoutes } from './addresses';
 import { adminRoutes } from './admin';
 import { categoryRoutes } from './categories';
+import { externalSignInRoutes } from './externalSignIn';
 import { healthRoutes } from './health';
 import { mediaRoutes } from './media';
 import { offerRoutes } from './offers';
@@ -16,6 +17,7 @@ export const routes = {
   ...addressRoutes,
   ...adminRoutes,
   ...categoryRoutes,
+  ...externalSignInRoutes,
   ...healthRoutes,
   ...mediaRoutes,
   ...offerRoutes,

@@ -1,3 +1,19 @@
+CREATE TABLE "external_sign_ins" (
+	"state" text PRIMARY KEY NOT NULL,
+	"nonce" text NOT NULL,
+	"code_verifier" text NOT NULL,
+	"device_secret_hash" text NOT NULL,
+	"client" text NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "external_sign_ins_deviceSecretHash_unique" UNIQUE("device_secret_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "reset_links" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -13,13 +29,16 @@ CREATE TABLE "users" (
 	"display_name" text NOT NULL,
 	"auth_provider" text NOT NULL,
 	"password_hash" text,
+	"external_id" text,
 	"language" text NOT NULL,
 	"is_admin" boolean DEFAULT false NOT NULL,
 	"wallet_balance_cents" bigint DEFAULT 0 NOT NULL,
 	"loyalty_points" bigint DEFAULT 0 NOT NULL,
 	"created_at" timestamp(3) with time zone DEFAULT clock_timestamp() NOT NULL,
 	"deletion_requested_at" timestamp(3) with time zone,
+	"erased_at" timestamp(3) with time zone,
 	CONSTRAINT "users_email_unique" UNIQUE("email"),
+	CONSTRAINT "users_externalId_unique" UNIQUE("external_id"),
 	CONSTRAINT "wallet_never_negative" CHECK ("users"."wallet_balance_cents" >= 0)
 );
 --> statement-breakpoint
@@ -201,6 +220,7 @@ CREATE TABLE "wallet_transactions" (
 	CONSTRAINT "wallet_transactions_refId_reason_userId_unique" UNIQUE("ref_id","reason","user_id")
 );
 --> statement-breakpoint
+ALTER TABLE "reset_links" ADD CONSTRAINT "reset_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "addresses" ADD CONSTRAINT "addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "admin_actions" ADD CONSTRAINT "admin_actions_admin_id_users_id_fk" FOREIGN KEY ("admin_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -218,7 +238,9 @@ ALTER TABLE "stores" ADD CONSTRAINT "stores_owner_id_users_id_fk" FOREIGN KEY ("
 ALTER TABLE "ticket_replies" ADD CONSTRAINT "ticket_replies_ticket_id_tickets_id_fk" FOREIGN KEY ("ticket_id") REFERENCES "public"."tickets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wallet_transactions" ADD CONSTRAINT "wallet_transactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "reset_links_user_id_index" ON "reset_links" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "users_to_erase" ON "users" USING btree ("deletion_requested_at") WHERE "users"."deletion_requested_at" is not null and "users"."erased_at" is null;--> statement-breakpoint
 CREATE INDEX "addresses_user_id_created_at_index" ON "addresses" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "admin_actions_created_at_id_index" ON "admin_actions" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "admin_actions_user_id_index" ON "admin_actions" USING btree ("user_id");--> statement-breakpoint

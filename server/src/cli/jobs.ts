@@ -1,6 +1,7 @@
 import { forgetLapsedAttempts } from '../core/attempts';
 import { forgetOldKeys } from '../core/idempotency';
 import type { Job } from '../core/jobs';
+import { mailResetLink } from '../modules/accounts/passwordReset';
 import { endExpiredSessions } from '../modules/accounts/sessions';
 import { deliverUpdate } from '../modules/admin/updates';
 import { removePhotoFiles, sweepUnattachedPhotos } from '../modules/media/photos';
@@ -10,6 +11,7 @@ export const jobs: Job[] = [
   endExpiredSessions,
   forgetLapsedAttempts,
   forgetOldKeys,
+  mailResetLink,
   removePhotoFiles,
   sweepUnattachedPhotos,
 ];

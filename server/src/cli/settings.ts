@@ -4,6 +4,9 @@ import { StartupError } from './startupError';
 
 const webUrl = z.url({ protocol: /^https?$/, error: 'must begin with https:// or http://' });
 
+export const isLoopback = (url: string): boolean =>
+  ['localhost', '127.0.0.1', '[::1]'].includes(URL.parse(url)?.hostname ?? '');
+
 const origin = webUrl
   .pipe(z.string().refine((url) => new URL(url).pathname === '/', 'must have no path'))
   .transform((url) => new URL(url).origin);
@@ -52,6 +55,18 @@ const variables = z.object({
   S3_ACCESS_KEY_ID: z.string().optional(),
   S3_SECRET_ACCESS_KEY: z.string().optional(),
   S3_REGION: z.string().default('us-east-1'),
+
+  OIDC_ISSUER_URL: webUrl
+    .refine((url) => url.startsWith('https:') || isLoopback(url), 'must begin with https://')
+    .optional(),
+  OIDC_CLIENT_ID: z.string().optional(),
+  OIDC_CLIENT_SECRET: z.string().optional(),
+  OIDC_NAME: z.string().optional(),
+
+  SMTP_URL: z
+    .url({ protocol: /^smtps?$/, error: 'must look like smtps://user:password@host' })
+    .optional(),
+  MAIL_FROM: z.string().includes('@', 'must hold an email address').optional(),
 });
 
 export type Settings = z.infer<typeof variables>;
@@ -59,6 +74,8 @@ export type Settings = z.infer<typeof variables>;
 /** A service that is half set up is a mistake, not a wish to do without it. */
 const setTogether: (keyof Settings)[][] = [
   ['S3_BUCKET_URL', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'],
+  ['OIDC_ISSUER_URL', 'OIDC_CLIENT_ID', 'OIDC_NAME'],
+  ['SMTP_URL', 'MAIL_FROM'],
 ];
 
 /** An empty variable counts as not set. No message repeats a value, which may be a secret. */

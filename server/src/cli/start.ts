@@ -4,6 +4,7 @@ import type { Context } from '../core/context';
 import { createQueues, startWorkers } from '../core/jobs';
 import type { Database } from '../db/database';
 import { createHttpServer } from '../http/server';
+import { openAccountServices } from './accountServices';
 import { jobs } from './jobs';
 import { createLog } from './log';
 import { openDatabase } from './openDatabase';
@@ -22,11 +23,18 @@ interface StartOptions {
   /** Runs on the migrated database, before the first request or job. */
   prepare?: (context: Context) => Promise<void>;
   log?: Logger;
+  /** Local counterparts, for the outside services that the settings do not name. */
+  standIns?: Partial<Context>;
 }
 
 export async function startServer(
   settings: Settings,
-  { open = openDatabase, prepare, log = createLog(settings.LOG_LEVEL) }: StartOptions = {},
+  {
+    open = openDatabase,
+    prepare,
+    standIns,
+    log = createLog(settings.LOG_LEVEL),
+  }: StartOptions = {},
 ): Promise<RunningServer> {
   const files = await openFiles(settings);
   const database = await open(settings, log);
@@ -37,6 +45,8 @@ export async function startServer(
     database,
     jobQueue: new PgBoss({ db: database }),
     files,
+    ...standIns,
+    ...(await openAccountServices(settings)),
     log,
     rateLimits: settings.RATE_LIMITS === 'on',
     publicUrl: () => url,

@@ -2,12 +2,17 @@ import type PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Connection, Database } from '../db/database';
 import type { FileStore } from '../services/files/fileStore';
+import type { IdentityProvider } from '../services/identity/identityProvider';
+import type { Mailer } from '../services/mail/mailer';
 
 /** Everything that a module may use. The command line chooses what stands behind each part. */
 export interface Context extends Connection {
   database: Pick<Database, 'transaction' | 'listen'>;
   jobQueue: PgBoss;
   files: FileStore;
+  /** A service that is absent is not offered. */
+  identity?: IdentityProvider;
+  mailer?: Mailer;
   log: Logger;
   rateLimits: boolean;
   /** Where people reach this server, without a trailing slash. */

@@ -26,10 +26,20 @@ export interface Download {
   headers: Record<string, string>;
 }
 
+export interface Redirect {
+  location: string;
+}
+
 export type Handler<R extends Route> = (
   request: ApiRequest<R>,
   context: Context,
-) => Promise<R extends { download: string } ? Download : RouteOutput<R>>;
+) => Promise<
+  R extends { download: string }
+    ? Download
+    : R extends { redirects: true }
+      ? Redirect
+      : RouteOutput<R>
+>;
 
 /** One handler for each route of an area; a missing one does not compile. */
 export type Handlers<Area extends Routes> = { [Name in keyof Area]: Handler<Area[Name]> };

@@ -9,7 +9,7 @@ import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import type { Context } from '../core/context';
-import type { Commit, Download } from '../core/handlers';
+import type { Commit, Download, Redirect } from '../core/handlers';
 import { sha256 } from '../core/hash';
 import { onceForKey } from '../core/idempotency';
 import { notFound, Refusal } from '../core/refusal';
@@ -25,7 +25,7 @@ const keyHeader = z.looseObject({
     .optional(),
 });
 
-const successStatus = (route: Route): number => (route.creates ? 201 : 200);
+const successStatus = (route: Route): number => (route.redirects ? 303 : route.creates ? 201 : 200);
 
 function schemaOf(name: RouteName, route: Route): FastifySchema {
   const { summary, params, query, body, response, download } = route;
@@ -38,7 +38,10 @@ function schemaOf(name: RouteName, route: Route): FastifySchema {
     ...(query && { querystring: query }),
     ...(body && { body }),
     ...(route.idempotent && { headers: keyHeader }),
-    response: { [successStatus(route)]: response ?? file, '4xx': errorBody },
+    response: {
+      [successStatus(route)]: response ?? (download ? file : z.undefined()),
+      '4xx': errorBody,
+    },
   };
 }
 
@@ -77,6 +80,7 @@ function addRoute(server: FastifyInstance, context: Context, name: RouteName): v
       );
 
       void reply.code(successStatus(route)).header('cache-control', 'no-store');
+      if (route.redirects) return reply.redirect((answer as Redirect).location);
       if (!route.download) return answer;
       const download = answer as Download;
       return reply.type(route.download).headers(download.headers).send(download.bytes);

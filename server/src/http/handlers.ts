@@ -1,6 +1,7 @@
 import type { routes } from '@marketplace/contract/routes';
 import type { Handlers } from '../core/handlers';
 import { addressHandlers } from '../modules/accounts/addresses';
+import { externalSignInHandlers } from '../modules/accounts/externalSignIn';
 import { accountHandlers } from '../modules/accounts/routes';
 import { adminHandlers } from '../modules/admin/routes';
 import { categoryHandlers } from '../modules/categories/routes';
@@ -15,6 +16,7 @@ export const handlers: Handlers<typeof routes> = {
   ...addressHandlers,
   ...adminHandlers,
   ...categoryHandlers,
+  ...externalSignInHandlers,
   ...mediaHandlers,
   ...offerHandlers,
   ...storeHandlers,

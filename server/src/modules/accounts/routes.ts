@@ -1,20 +1,25 @@
 import type { accountRoutes } from '@marketplace/contract/accounts';
 import { text } from '@marketplace/contract/texts';
 import { and, eq, isNull } from 'drizzle-orm';
-import { countAttempt, forgiveAttempts, type Allowance } from '../../core/attempts';
+import { countAttempt, forgiveAttempts } from '../../core/attempts';
+import { accountChanged } from '../../core/events';
 import type { Handlers } from '../../core/handlers';
-import { Refusal } from '../../core/refusal';
+import { conflict, found, invalid, Refusal } from '../../core/refusal';
 import { sessions, users } from '../../db/schema/accounts';
+import {
+  guessesPerAccount,
+  guessesPerAddress,
+  passwordChanges,
+  resetMailsPerEmail,
+  resetsPerAddress,
+  signInsPerAddress,
+  signUpsPerAddress,
+} from './allowances';
+import { replacePassword } from './passwordChange';
+import { requestReset, resetPassword } from './passwordReset';
 import { hashPassword, passwordMatches } from './passwords';
 import { endSessions, startSession } from './sessions';
-import { createUser, readUser } from './users';
-
-// A network address may be a whole office or mobile carrier, so its limits are the loose ones.
-const signUpsPerAddress: Allowance = { name: 'sign-up', max: 200, perMinutes: 60 };
-const signInsPerAddress: Allowance = { name: 'sign-in', max: 600, perMinutes: 15 };
-// The tight limit counts per address too, so that a stranger cannot easily lock a person out.
-const guessesPerAddress: Allowance = { name: 'guess', max: 10, perMinutes: 15 };
-const guessesPerAccount: Allowance = { name: 'account-guess', max: 100, perMinutes: 15 };
+import { createUser, holdAccount, readUser } from './users';
 
 export const accountHandlers: Handlers<typeof accountRoutes> = {
   async signUp({ body: { password, ...details }, language, ip, commit }, context) {
@@ -59,4 +64,50 @@ export const accountHandlers: Handlers<typeof accountRoutes> = {
     }),
 
   readAccount: ({ caller }, context) => readUser(context, caller.userId),
+
+  updateAccount: ({ caller: { userId }, body, commit }) =>
+    commit(async (tx) => {
+      const { displayName, language } = { ...(await holdAccount(tx, userId)), ...body };
+      await tx.db.update(users).set({ displayName, language }).where(eq(users.id, userId));
+      tx.publish(accountChanged(userId));
+      return readUser(tx, userId);
+    }),
+
+  async changePassword({ caller: { userId, sessionId }, body, commit }, context) {
+    await countAttempt(context, passwordChanges, userId);
+    const [user] = await context.db.select().from(users).where(eq(users.id, userId));
+    if (!user?.passwordHash) throw conflict(text('accounts.noPassword'));
+    // Not 401, on which the app signs out.
+    const wrong = invalid('currentPassword', text('accounts.wrongPassword'));
+    if (!(await passwordMatches(user.passwordHash, body.currentPassword))) throw wrong;
+    const passwordHash = await hashPassword(body.newPassword);
+
+    return commit(async (tx) => {
+      // A reset during the slow steps above has made the password that was typed an old one.
+      if ((await holdAccount(tx, userId)).passwordHash !== user.passwordHash) throw wrong;
+      await replacePassword(tx, userId, passwordHash, sessionId);
+      return { ok: true } as const;
+    });
+  },
+
+  async requestPasswordReset({ body: { email }, ip, commit }, context) {
+    found(context.mailer);
+    await countAttempt(context, resetsPerAddress, ip);
+    await countAttempt(context, resetMailsPerEmail, email);
+    return commit(async (tx) => {
+      await requestReset(tx, email);
+      return { ok: true } as const;
+    });
+  },
+
+  async resetPassword({ body, ip }, context) {
+    await countAttempt(context, resetsPerAddress, ip);
+    await resetPassword(context, { ...body, ip });
+    return { ok: true };
+  },
+
+  listSignInMethods: async (_, { identity, mailer }) => ({
+    providerName: identity?.name ?? null,
+    passwordReset: mailer !== undefined,
+  }),
 };

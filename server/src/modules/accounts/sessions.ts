@@ -1,4 +1,3 @@
-import { randomBytes } from 'node:crypto';
 import type { Session } from '@marketplace/contract/accounts';
 import { and, eq, gt, lte, sql, type SQL } from 'drizzle-orm';
 import type { Caller } from '../../core/caller';
@@ -6,15 +5,16 @@ import type { Context } from '../../core/context';
 import { sha256 } from '../../core/hash';
 import type { ScheduledJob } from '../../core/jobs';
 import { transact, type Transaction } from '../../core/transaction';
-import { sessions, users } from '../../db/schema/accounts';
+import { externalSignIns, resetLinks, sessions, users } from '../../db/schema/accounts';
 import { stores } from '../../db/schema/stores';
 import { given, prepared, secondsFromNow } from '../../db/statements';
+import { newSecret } from './secrets';
 import { readUser } from './users';
 
 const sessionDays = 180;
 
 export async function startSession(tx: Transaction, userId: string): Promise<Session> {
-  const token = randomBytes(32).toString('base64url');
+  const token = newSecret();
   await tx.db.insert(sessions).values({
     userId,
     tokenHash: sha256(token),
@@ -52,8 +52,15 @@ export async function endSessions(tx: Transaction, which: SQL): Promise<void> {
   for (const session of ended) tx.publish({ type: 'sessionEnded', ...session });
 }
 
+/** Also forgets the reset links and outside sign-ins that were never finished. */
 export const endExpiredSessions: ScheduledJob = {
   name: 'end-expired-sessions',
   cron: '30 * * * *',
-  run: (context) => transact(context, (tx) => endSessions(tx, lte(sessions.expiresAt, sql`now()`))),
+  run: (context) =>
+    transact(context, async (tx) => {
+      await endSessions(tx, lte(sessions.expiresAt, sql`now()`));
+      for (const table of [resetLinks, externalSignIns]) {
+        await tx.db.delete(table).where(lte(table.expiresAt, sql`now()`));
+      }
+    }),
 };

@@ -1,8 +1,9 @@
 import type { User } from '@marketplace/contract/accounts';
 import { text } from '@marketplace/contract/texts';
-import { eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import type { Context } from '../../core/context';
-import { conflict, found } from '../../core/refusal';
+import { conflict, found, signedOut, type Refusal } from '../../core/refusal';
+import type { Transaction } from '../../core/transaction';
 import type { Connection } from '../../db/database';
 import { users } from '../../db/schema/accounts';
 import { stores } from '../../db/schema/stores';
@@ -44,4 +45,19 @@ const selectUser = prepared((db) =>
 export async function readUser({ db }: Context, id: string): Promise<User> {
   const [user] = await selectUser(db).execute({ id });
   return found(user);
+}
+
+/**
+ * Locks an account that is not being deleted, until the transaction ends. Whatever starts a deal
+ * calls this first, so that a deletion either sees the deal or comes before it and refuses it.
+ */
+export async function holdAccount(
+  { db }: Transaction,
+  id: string,
+  ifDeleted: () => Refusal = signedOut,
+): Promise<typeof users.$inferSelect> {
+  const present = and(eq(users.id, id), isNull(users.deletionRequestedAt));
+  const [user] = await db.select().from(users).where(present).for('no key update');
+  if (!user) throw ifDeleted();
+  return user;
 }
