@@ -5,11 +5,17 @@ import { buildWorld } from './world';
 
 /** Opening a route to people without a session is a decision, so it is made here too. */
 const openToAnyone = [
+  'beginExternalSignIn',
   'checkHealth',
+  'finishExternalSignIn',
   'listCategories',
+  'listSignInMethods',
   'listStores',
   'readPhoto',
   'readStore',
+  'requestPasswordReset',
+  'resetPassword',
+  'returnFromProvider',
   'signIn',
   'signUp',
 ];

@@ -22,6 +22,7 @@ export async function buildWorld() {
   };
   /** Fields of a request for which not just any value will do. */
   const fields = {
+    answer: 'c3RhdGU9eA',
     categoryId: offer.categoryId,
     email: 'someone@example.com',
     imageKeys: offer.imageKeys,
