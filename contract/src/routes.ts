@@ -3,8 +3,10 @@ import { addressRoutes } from './addresses';
 import { adminRoutes } from './admin';
 import { categoryRoutes } from './categories';
 import { externalSignInRoutes } from './externalSignIn';
+import { chatRoutes } from './chat';
 import { healthRoutes } from './health';
 import { mediaRoutes } from './media';
+import { notificationRoutes } from './notifications';
 import { offerRoutes } from './offers';
 import { ownStoreRoutes } from './ownStore';
 import { storeRoutes } from './stores';
@@ -18,8 +20,10 @@ export const routes = {
   ...adminRoutes,
   ...categoryRoutes,
   ...externalSignInRoutes,
+  ...chatRoutes,
   ...healthRoutes,
   ...mediaRoutes,
+  ...notificationRoutes,
   ...offerRoutes,
   ...ownStoreRoutes,
   ...storeRoutes,

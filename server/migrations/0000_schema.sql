@@ -80,6 +80,32 @@ CREATE TABLE "categories" (
 	"position" integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "conversations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"buyer_id" uuid NOT NULL,
+	"store_id" uuid NOT NULL,
+	"context_type" text NOT NULL,
+	"context_id" uuid,
+	"subject" text NOT NULL,
+	"last_message_at" timestamp(3) with time zone,
+	"last_sequence" integer DEFAULT 0 NOT NULL,
+	"buyer_read_up_to" integer DEFAULT 0 NOT NULL,
+	"store_read_up_to" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "one_conversation_per_context" UNIQUE NULLS NOT DISTINCT("buyer_id","store_id","context_type","context_id")
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"sequence" integer NOT NULL,
+	"by" text NOT NULL,
+	"text" text NOT NULL,
+	"photo" jsonb,
+	"key" text,
+	"created_at" timestamp(3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	CONSTRAINT "messages_conversationId_sequence_unique" UNIQUE("conversation_id","sequence")
+);
+--> statement-breakpoint
 CREATE TABLE "demo_marks" (
 	"seeded_at" timestamp(3) with time zone DEFAULT clock_timestamp() NOT NULL
 );
@@ -113,6 +139,12 @@ CREATE TABLE "photos" (
 	"created_at" timestamp(3) with time zone DEFAULT clock_timestamp() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "muted_pushes" (
+	"user_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	CONSTRAINT "muted_pushes_user_id_type_pk" PRIMARY KEY("user_id","type")
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -122,6 +154,12 @@ CREATE TABLE "notifications" (
 	"text" jsonb NOT NULL,
 	"read" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp(3) with time zone DEFAULT clock_timestamp() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "push_devices" (
+	"token" text PRIMARY KEY NOT NULL,
+	"platform" text NOT NULL,
+	"session_id" uuid NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "offer_settlements" (
@@ -227,9 +265,14 @@ ALTER TABLE "admin_actions" ADD CONSTRAINT "admin_actions_admin_id_users_id_fk" 
 ALTER TABLE "admin_actions" ADD CONSTRAINT "admin_actions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "update_deliveries" ADD CONSTRAINT "update_deliveries_action_id_admin_actions_id_fk" FOREIGN KEY ("action_id") REFERENCES "public"."admin_actions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "categories" ADD CONSTRAINT "categories_parent_id_categories_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."categories"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photo_links" ADD CONSTRAINT "photo_links_photo_key_photos_key_fk" FOREIGN KEY ("photo_key") REFERENCES "public"."photos"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "muted_pushes" ADD CONSTRAINT "muted_pushes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_devices" ADD CONSTRAINT "push_devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offer_settlements" ADD CONSTRAINT "offer_settlements_offer_id_offers_id_fk" FOREIGN KEY ("offer_id") REFERENCES "public"."offers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -244,10 +287,17 @@ CREATE INDEX "users_to_erase" ON "users" USING btree ("deletion_requested_at") W
 CREATE INDEX "addresses_user_id_created_at_index" ON "addresses" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "admin_actions_created_at_id_index" ON "admin_actions" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "admin_actions_user_id_index" ON "admin_actions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "conversations_buyer_id_last_message_at_id_index" ON "conversations" USING btree ("buyer_id","last_message_at","id");--> statement-breakpoint
+CREATE INDEX "conversations_store_id_last_message_at_id_index" ON "conversations" USING btree ("store_id","last_message_at","id");--> statement-breakpoint
+CREATE INDEX "conversations_unread_by_buyer" ON "conversations" USING btree ("buyer_id") WHERE "conversations"."buyer_read_up_to" < "conversations"."last_sequence";--> statement-breakpoint
+CREATE INDEX "conversations_unread_by_store" ON "conversations" USING btree ("store_id") WHERE "conversations"."store_read_up_to" < "conversations"."last_sequence";--> statement-breakpoint
 CREATE INDEX "photo_links_record_id_index" ON "photo_links" USING btree ("record_id");--> statement-breakpoint
 CREATE INDEX "photos_owner_id_audience_index" ON "photos" USING btree ("owner_id","audience");--> statement-breakpoint
 CREATE INDEX "photos_unattached" ON "photos" USING btree ("created_at") WHERE "photos"."audience" is null;--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id","ref_id") WHERE not "notifications"."read";--> statement-breakpoint
+CREATE UNIQUE INDEX "one_notification_per_conversation" ON "notifications" USING btree ("ref_id","user_id") WHERE "notifications"."type" = 'message';--> statement-breakpoint
+CREATE INDEX "push_devices_session_id_index" ON "push_devices" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "offers_sender_id_updated_at_id_index" ON "offers" USING btree ("sender_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "offers_store_id_updated_at_id_index" ON "offers" USING btree ("store_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "offers_store_id_stage_updated_at_id_index" ON "offers" USING btree ("store_id","stage","updated_at","id");--> statement-breakpoint

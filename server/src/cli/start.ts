@@ -5,6 +5,7 @@ import { createQueues, startWorkers } from '../core/jobs';
 import type { Database } from '../db/database';
 import { createHttpServer } from '../http/server';
 import { openAccountServices } from './accountServices';
+import { localPush } from '../services/push/localPush';
 import { jobs } from './jobs';
 import { createLog } from './log';
 import { openDatabase } from './openDatabase';
@@ -45,6 +46,7 @@ export async function startServer(
     database,
     jobQueue: new PgBoss({ db: database }),
     files,
+    push: localPush(log),
     ...standIns,
     ...(await openAccountServices(settings)),
     log,

@@ -8,6 +8,7 @@ import type { Context } from './context';
 /** Travels by NOTIFY, so it holds ids only. */
 export type LiveEvent =
   | { type: 'frame'; userIds: string[]; frame: ServerFrame }
+  | { type: 'message'; userIds: string[]; conversationId: string; id: string }
   | { type: 'sessionEnded'; userId: string; sessionId: string };
 
 const channel = 'live_events';

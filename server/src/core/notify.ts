@@ -1,9 +1,13 @@
-import type { NotificationType } from '@marketplace/contract/notifications';
+import type { Language } from '@marketplace/contract/languages';
+import type { NotificationType, PushDevice } from '@marketplace/contract/notifications';
 import type { RecordRef } from '@marketplace/contract/records';
 import type { Text } from '@marketplace/contract/texts';
-import { notifications } from '../db/schema/notifications';
-import { given, onlyRow, prepared } from '../db/statements';
+import { sql } from 'drizzle-orm';
+import { sessions, users } from '../db/schema/accounts';
+import { mutedPushes, notifications, pushDevices } from '../db/schema/notifications';
+import { given, onlyRow, prepared, subquery } from '../db/statements';
 import type { Transaction } from './transaction';
+import { translate } from './translate';
 
 export interface Notice {
   type: NotificationType;
@@ -12,7 +16,22 @@ export interface Notice {
   text: Text;
 }
 
-const insertNotification = prepared((db) =>
+/** Null if the person has no device, or has turned this type off. */
+const pushAudience = subquery<{ language: Language; devices: PushDevice[] } | null>(sql`
+  select json_build_object(
+    'language', ${users.language},
+    'devices', json_agg(json_build_object('platform', ${pushDevices.platform}, 'token', ${pushDevices.token}))
+  )
+  from ${users}
+  join ${sessions} on ${sessions.userId} = ${users.id} and ${sessions.expiresAt} > now()
+  join ${pushDevices} on ${pushDevices.sessionId} = ${sessions.id}
+  where ${users.id} = ${notifications.userId} and not exists (
+    select from ${mutedPushes}
+    where ${mutedPushes.userId} = ${users.id} and ${mutedPushes.type} = ${notifications.type}
+  )
+  group by ${users.id}`);
+
+const writeNotification = prepared((db) =>
   db
     .insert(notifications)
     .values({
@@ -22,13 +41,32 @@ const insertNotification = prepared((db) =>
       refId: given('refId'),
       text: given('text'),
     })
-    .returning({ id: notifications.id }),
+    // A conversation has one notification, which each message renews.
+    .onConflictDoUpdate({
+      target: [notifications.refId, notifications.userId],
+      targetWhere: sql`${notifications.type} = 'message'`,
+      set: { text: sql`excluded.text`, read: sql`false`, createdAt: sql`excluded.created_at` },
+    })
+    .returning({ id: notifications.id, pushAudience }),
 );
 
+/** Adds to a person's list, tells their open apps, and pushes if their toggles allow. */
 export async function notify(tx: Transaction, userId: string, notice: Notice): Promise<void> {
   const { type, about, text } = notice;
-  const { id } = await insertNotification(tx.db)
-    .execute({ userId, type, refKind: about.kind, refId: about.id, text })
+  const ref = { refKind: about.kind, refId: about.id };
+  const { id, pushAudience } = await writeNotification(tx.db)
+    .execute({ userId, type, ...ref, text })
     .then(onlyRow);
   tx.publish({ type: 'frame', userIds: [userId], frame: { type: 'notification.new', id } });
+
+  if (!pushAudience) return;
+  const { devices, language } = pushAudience;
+  tx.afterCommit(({ push }) =>
+    push.send(userId, {
+      devices,
+      text: translate(text, language),
+      group: id,
+      data: { id, ...ref },
+    }),
+  );
 }

@@ -45,7 +45,11 @@ function schemaOf(name: RouteName, route: Route): FastifySchema {
   };
 }
 
-function commitFor(context: Context, request: FastifyRequest, name: RouteName): Commit {
+export function commitFor(
+  context: Context,
+  request: Pick<FastifyRequest, 'caller' | 'params' | 'body' | 'headers'>,
+  name: RouteName,
+): Commit {
   const route: Route = routes[name];
   const { caller, params, body, headers } = request;
   const key = headers[idempotencyHeader];

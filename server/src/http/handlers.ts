@@ -5,7 +5,9 @@ import { externalSignInHandlers } from '../modules/accounts/externalSignIn';
 import { accountHandlers } from '../modules/accounts/routes';
 import { adminHandlers } from '../modules/admin/routes';
 import { categoryHandlers } from '../modules/categories/routes';
+import { chatHandlers } from '../modules/chat/routes';
 import { mediaHandlers } from '../modules/media/routes';
+import { notificationHandlers } from '../modules/notifications/routes';
 import { offerHandlers } from '../modules/offers/routes';
 import { storeHandlers } from '../modules/stores/routes';
 import { supportHandlers } from '../modules/support/routes';
@@ -17,7 +19,9 @@ export const handlers: Handlers<typeof routes> = {
   ...adminHandlers,
   ...categoryHandlers,
   ...externalSignInHandlers,
+  ...chatHandlers,
   ...mediaHandlers,
+  ...notificationHandlers,
   ...offerHandlers,
   ...storeHandlers,
   ...supportHandlers,

@@ -18,6 +18,7 @@ import type { Caller } from '../core/caller';
 import type { Context } from '../core/context';
 import { listenToEvents, type LiveEvent } from '../core/events';
 import { callerOfToken } from '../modules/accounts/sessions';
+import { answerChatFrame, messageRelay } from './chatFrames';
 import { admit, bearerToken } from './identify';
 
 const closeCodes = { goingAway: 1001, invalidFrame: 1008, tryAgain: 1013 };
@@ -60,11 +61,19 @@ export async function serveSocket(server: FastifyInstance, context: Context): Pr
   const everyClient = (): Client[] =>
     [...clientsByUser.values()].flatMap((clients) => [...clients]);
 
+  const relayMessage = messageRelay(context);
+
+  function sendToUsers(userIds: string[], frame: ServerFrame): void {
+    for (const userId of userIds)
+      clientsByUser.get(userId)?.forEach((client) => send(client, frame));
+  }
+
   function relay(event: LiveEvent): void {
     if (event.type === 'frame') {
-      for (const userId of event.userIds) {
-        clientsByUser.get(userId)?.forEach((client) => send(client, event.frame));
-      }
+      sendToUsers(event.userIds, event.frame);
+    } else if (event.type === 'message') {
+      if (!event.userIds.some((userId) => clientsByUser.has(userId))) return;
+      relayMessage(event.conversationId, event.id, (frame) => sendToUsers(event.userIds, frame));
     } else {
       for (const { caller, socket } of clientsByUser.get(event.userId) ?? []) {
         if (caller.sessionId === event.sessionId) socket.close(sessionEndedCloseCode);
@@ -87,7 +96,7 @@ export async function serveSocket(server: FastifyInstance, context: Context): Pr
   }, heartbeatMs);
   server.addHook('onClose', () => clearInterval(heartbeat));
 
-  function welcome(socket: WebSocket, caller: Caller): void {
+  function welcome(socket: WebSocket, caller: Caller, ip: string): void {
     const client = { socket, caller, responsive: true, frames: 0 };
     const siblings = clientsByUser.get(caller.userId) ?? new Set();
     clientsByUser.set(caller.userId, siblings.add(client));
@@ -96,12 +105,21 @@ export async function serveSocket(server: FastifyInstance, context: Context): Pr
     }
 
     socket.on('pong', () => (client.responsive = true));
+    // One frame at a time, so that messages are stored in the order they were sent.
+    let answering = Promise.resolve();
     socket.on('message', (data: Buffer) => {
+      // A socket whose session has ended can still bring frames until it has finished closing.
+      if (socket.readyState !== socket.OPEN) return;
       if (context.rateLimits && ++client.frames > framesPerHeartbeat) {
         return socket.close(closeCodes.tryAgain);
       }
-      if (readFrame(data)) send(client, { type: 'pong' });
-      else socket.close(closeCodes.invalidFrame);
+      const frame = readFrame(data);
+      if (!frame) return socket.close(closeCodes.invalidFrame);
+      if (frame.type === 'ping') return send(client, { type: 'pong' });
+      answering = answering.then(async () => {
+        const reply = await answerChatFrame(context, { caller, ip }, frame);
+        if (reply) send(client, reply);
+      });
     });
     socket.on('close', () => {
       siblings.delete(client);
@@ -140,7 +158,7 @@ export async function serveSocket(server: FastifyInstance, context: Context): Pr
       onRequest: (request) => admit(context, request, 'user', tokenOf(request)),
     },
     async (socket, request) => {
-      if (request.caller) welcome(socket, request.caller);
+      if (request.caller) welcome(socket, request.caller, request.ip);
       // A sign-out during the handshake was announced before this socket could hear it.
       if (!(await callerOfToken(context, tokenOf(request) ?? '')))
         socket.close(sessionEndedCloseCode);

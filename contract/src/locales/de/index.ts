@@ -4,6 +4,7 @@ import addresses from './addresses';
 import admin from './admin';
 import app from './app';
 import auth from './auth';
+import chat from './chat';
 import countries from './countries';
 import errors from './errors';
 import fields from './fields';
@@ -21,6 +22,7 @@ export default {
   admin,
   app,
   auth,
+  chat,
   countries,
   errors,
   fields,

@@ -3,6 +3,7 @@ import addresses from './addresses';
 import admin from './admin';
 import app from './app';
 import auth from './auth';
+import chat from './chat';
 import countries from './countries';
 import errors from './errors';
 import fields from './fields';
@@ -20,6 +21,7 @@ export default {
   admin,
   app,
   auth,
+  chat,
   countries,
   errors,
   fields,

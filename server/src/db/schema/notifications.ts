@@ -1,9 +1,19 @@
-import { notificationTypes } from '@marketplace/contract/notifications';
+import { notificationTypes, pushPlatforms } from '@marketplace/contract/notifications';
 import { recordKinds } from '@marketplace/contract/records';
 import type { Text } from '@marketplace/contract/texts';
-import { boolean, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  index,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { momentOfInsert, primaryId } from '../columns';
-import { users } from './accounts';
+import { sessions, users } from './accounts';
 
 export const notifications = pgTable(
   'notifications',
@@ -20,5 +30,38 @@ export const notifications = pgTable(
     read: boolean().notNull().default(false),
     createdAt: momentOfInsert(),
   },
-  (notification) => [index().on(notification.userId, notification.createdAt, notification.id)],
+  (notification) => [
+    index().on(notification.userId, notification.createdAt, notification.id),
+    index('notifications_unread')
+      .on(notification.userId, notification.refId)
+      .where(sql`not ${notification.read}`),
+    uniqueIndex('one_notification_per_conversation')
+      .on(notification.refId, notification.userId)
+      .where(sql`${notification.type} = 'message'`),
+  ],
+);
+
+/** A device is pushed to through the session that last registered it, and no longer than that lasts. */
+export const pushDevices = pgTable(
+  'push_devices',
+  {
+    token: text().primaryKey(),
+    platform: text({ enum: pushPlatforms }).notNull(),
+    sessionId: uuid()
+      .notNull()
+      .references(() => sessions.id, { onDelete: 'cascade' }),
+  },
+  (device) => [index().on(device.sessionId)],
+);
+
+/** The toggles that are off. */
+export const mutedPushes = pgTable(
+  'muted_pushes',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    type: text({ enum: notificationTypes }).notNull(),
+  },
+  (muted) => [primaryKey({ columns: [muted.userId, muted.type] })],
 );

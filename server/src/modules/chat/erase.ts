@@ -1,0 +1,31 @@
+import { chatParties } from '@marketplace/contract/chat';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import type { Transaction } from '../../core/transaction';
+import { conversations, messages } from '../../db/schema/chat';
+import { notifications } from '../../db/schema/notifications';
+import { detachPhotos } from '../media/links';
+import { conversationsOf } from './conversations';
+import { markerOf, otherSide, type Party } from './parties';
+
+/** Removes what a person wrote, its photos, and the notifications that name them as its writer. */
+export async function eraseMessages(tx: Transaction, person: Party): Promise<void> {
+  const { db } = tx;
+  for (const role of chatParties) {
+    const theirs = conversationsOf(person, role);
+    // All that the other side had left to read is about to go.
+    await db
+      .update(conversations)
+      .set({ [markerOf[otherSide[role]]]: sql`${conversations.lastSequence}` })
+      .where(theirs);
+
+    const ids = db.select({ id: conversations.id }).from(conversations).where(theirs);
+    await db
+      .delete(notifications)
+      .where(and(eq(notifications.type, 'message'), inArray(notifications.refId, ids)));
+    const erased = await db
+      .delete(messages)
+      .where(and(inArray(messages.conversationId, ids), eq(messages.by, role)))
+      .returning({ id: messages.id, photo: messages.photo });
+    for (const { id, photo } of erased) if (photo) await detachPhotos(tx, id);
+  }
+}

@@ -1,0 +1,58 @@
+import type { Page } from '@marketplace/contract/fields';
+import type { Language } from '@marketplace/contract/languages';
+import type { Notification } from '@marketplace/contract/notifications';
+import { and, eq, not, type SQL } from 'drizzle-orm';
+import type { Context } from '../../core/context';
+import { byTime, cappedCount, pageOf, rowsPerRead } from '../../core/paging';
+import type { Transaction } from '../../core/transaction';
+import { translate } from '../../core/translate';
+import { users } from '../../db/schema/accounts';
+import { notifications } from '../../db/schema/notifications';
+import { onlyRow } from '../../db/statements';
+
+function unreadBy(userId: string): SQL | undefined {
+  return and(eq(notifications.userId, userId), not(notifications.read));
+}
+
+export async function listNotifications(
+  { db }: Context,
+  userId: string,
+  language: Language,
+  cursor: string | undefined,
+): Promise<Page<Notification>> {
+  const { after, order } = byTime(notifications.createdAt, notifications.id, cursor);
+  const rows = await db
+    .select()
+    .from(notifications)
+    .where(and(eq(notifications.userId, userId), after))
+    .orderBy(...order)
+    .limit(rowsPerRead);
+  return pageOf(
+    rows.map((row) => ({ ...row, text: translate(row.text, language) })),
+    ({ createdAt, id }) => [createdAt, id],
+  );
+}
+
+export function countUnread({ db }: Context, userId: string): Promise<{ count: number }> {
+  return db
+    .select({ count: cappedCount(notifications, unreadBy(userId)) })
+    .from(users)
+    .where(eq(users.id, userId))
+    .then(onlyRow);
+}
+
+/** Marks all of a person's notifications as read, or those that match, on all their devices. */
+export async function markNotificationsRead(
+  tx: Transaction,
+  userId: string,
+  which?: SQL,
+): Promise<void> {
+  const marked = await tx.db
+    .update(notifications)
+    .set({ read: true })
+    .where(and(unreadBy(userId), which))
+    .returning({ id: notifications.id });
+  if (marked.length > 0) {
+    tx.publish({ type: 'frame', userIds: [userId], frame: { type: 'notification.read' } });
+  }
+}
