@@ -9,6 +9,7 @@ import { mediaRoutes } from './media';
 import { notificationRoutes } from './notifications';
 import { offerRoutes } from './offers';
 import { ownStoreRoutes } from './ownStore';
+import { repairRoutes } from './repairs';
 import { storeRoutes } from './stores';
 import { supportRoutes } from './support';
 import { walletRoutes } from './wallet';
@@ -26,6 +27,7 @@ export const routes = {
   ...notificationRoutes,
   ...offerRoutes,
   ...ownStoreRoutes,
+  ...repairRoutes,
   ...storeRoutes,
   ...supportRoutes,
   ...walletRoutes,

@@ -191,6 +191,28 @@ CREATE TABLE "offers" (
 	"updated_at" timestamp(3) with time zone DEFAULT clock_timestamp() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "repairs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"requester_id" uuid NOT NULL,
+	"store_id" uuid NOT NULL,
+	"category_id" uuid NOT NULL,
+	"brand" text NOT NULL,
+	"model" text NOT NULL,
+	"issue" text NOT NULL,
+	"photos" jsonb NOT NULL,
+	"service_type" text NOT NULL,
+	"pickup_address_id" uuid,
+	"pickup_address" jsonb,
+	"preferred_date" date,
+	"quote_cents" bigint,
+	"quote_eta_days" integer,
+	"status" text DEFAULT 'submitted' NOT NULL,
+	"store_note" text,
+	"version" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	"updated_at" timestamp(3) with time zone DEFAULT clock_timestamp() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "attempts" (
 	"bucket_hash" text PRIMARY KEY NOT NULL,
 	"count" integer NOT NULL,
@@ -277,6 +299,9 @@ ALTER TABLE "offer_settlements" ADD CONSTRAINT "offer_settlements_offer_id_offer
 ALTER TABLE "offers" ADD CONSTRAINT "offers_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_category_id_categories_id_fk" FOREIGN KEY ("category_id") REFERENCES "public"."categories"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "repairs" ADD CONSTRAINT "repairs_requester_id_users_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "repairs" ADD CONSTRAINT "repairs_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "repairs" ADD CONSTRAINT "repairs_category_id_categories_id_fk" FOREIGN KEY ("category_id") REFERENCES "public"."categories"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stores" ADD CONSTRAINT "stores_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ticket_replies" ADD CONSTRAINT "ticket_replies_ticket_id_tickets_id_fk" FOREIGN KEY ("ticket_id") REFERENCES "public"."tickets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -303,6 +328,9 @@ CREATE INDEX "offers_store_id_updated_at_id_index" ON "offers" USING btree ("sto
 CREATE INDEX "offers_store_id_stage_updated_at_id_index" ON "offers" USING btree ("store_id","stage","updated_at","id");--> statement-breakpoint
 CREATE INDEX "offers_store_id_status_updated_at_id_index" ON "offers" USING btree ("store_id","status","updated_at","id");--> statement-breakpoint
 CREATE INDEX "offers_answered" ON "offers" USING btree ("store_id","answered_at","created_at") WHERE "offers"."answered_at" is not null;--> statement-breakpoint
+CREATE INDEX "repairs_requester_id_updated_at_id_index" ON "repairs" USING btree ("requester_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "repairs_store_id_updated_at_id_index" ON "repairs" USING btree ("store_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "repairs_store_id_status_updated_at_id_index" ON "repairs" USING btree ("store_id","status","updated_at","id");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "stores_status_slug_index" ON "stores" USING btree ("status","slug");--> statement-breakpoint
 CREATE INDEX "stores_status_country_slug_index" ON "stores" USING btree ("status","country","slug");--> statement-breakpoint

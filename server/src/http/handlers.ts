@@ -9,6 +9,7 @@ import { chatHandlers } from '../modules/chat/routes';
 import { mediaHandlers } from '../modules/media/routes';
 import { notificationHandlers } from '../modules/notifications/routes';
 import { offerHandlers } from '../modules/offers/routes';
+import { repairHandlers } from '../modules/repairs/routes';
 import { storeHandlers } from '../modules/stores/routes';
 import { supportHandlers } from '../modules/support/routes';
 import { walletHandlers } from '../modules/wallet/routes';
@@ -23,6 +24,7 @@ export const handlers: Handlers<typeof routes> = {
   ...mediaHandlers,
   ...notificationHandlers,
   ...offerHandlers,
+  ...repairHandlers,
   ...storeHandlers,
   ...supportHandlers,
   ...walletHandlers,

@@ -12,6 +12,7 @@ import media from './media';
 import myStore from './myStore';
 import offers from './offers';
 import profile from './profile';
+import repairs from './repairs';
 import stores from './stores';
 import support from './support';
 import wallet from './wallet';
@@ -30,6 +31,7 @@ export default {
   myStore,
   offers,
   profile,
+  repairs,
   stores,
   support,
   wallet,

@@ -14,6 +14,7 @@ import type { Context } from '../../core/context';
 import { pageOf, readCursor, rowsPerRead } from '../../core/paging';
 import { found } from '../../core/refusal';
 import { offers } from '../../db/schema/offers';
+import { repairs } from '../../db/schema/repairs';
 import { stores } from '../../db/schema/stores';
 import { subquery } from '../../db/statements';
 import { storeSummaryColumns } from './stores';
@@ -89,11 +90,21 @@ export function listRecentStores(
   service: StoreService,
   callerId: string,
 ): Promise<Store[]> {
-  const dealings = db
-    .select({ storeId: offers.storeId, latest: max(offers.createdAt).as('latest') })
+  const sent = db
+    .select({ storeId: offers.storeId, createdAt: offers.createdAt })
     .from(offers)
     .where(eq(offers.senderId, callerId))
-    .groupBy(offers.storeId)
+    .unionAll(
+      db
+        .select({ storeId: repairs.storeId, createdAt: repairs.createdAt })
+        .from(repairs)
+        .where(eq(repairs.requesterId, callerId)),
+    )
+    .as('sent');
+  const dealings = db
+    .select({ storeId: sent.storeId, latest: max(sent.createdAt).as('latest') })
+    .from(sent)
+    .groupBy(sent.storeId)
     .as('dealings');
   return db
     .select(storeColumns)

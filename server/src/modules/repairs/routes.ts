@@ -1,0 +1,36 @@
+import type { RepairMove } from '@marketplace/contract/repairFlow';
+import type { repairRoutes } from '@marketplace/contract/repairs';
+import { countAttempt, type Allowance } from '../../core/attempts';
+import type { Handler, Handlers } from '../../core/handlers';
+import { repairEngine } from './engine';
+import { listRepairs, readRepair } from './queries';
+import { requestRepair } from './request';
+
+const repairsPerRequester: Allowance = { name: 'repair', max: 500, perMinutes: 60 };
+
+function making(move: RepairMove): Handler<typeof repairRoutes.acceptRepair> {
+  return ({ caller: { userId }, params, body, commit }) =>
+    commit(async (tx) => {
+      await repairEngine.move(tx, params.id, move, { userId }, body);
+      return readRepair(tx, params.id, userId);
+    });
+}
+
+export const repairHandlers: Handlers<typeof repairRoutes> = {
+  requestRepair: ({ caller: { userId }, body, commit }) =>
+    commit(async (tx) => {
+      await countAttempt(tx, repairsPerRequester, userId);
+      return readRepair(tx, await requestRepair(tx, userId, body), userId);
+    }),
+
+  listRepairs: ({ caller, query }, context) => listRepairs(context, caller, query),
+  readRepair: ({ caller, params }, context) => readRepair(context, params.id, caller.userId),
+
+  quoteRepair: making('quote'),
+  acceptRepair: making('accept'),
+  declineRepair: making('decline'),
+  cancelRepair: making('cancel'),
+  startRepair: making('start'),
+  readyRepair: making('ready'),
+  completeRepair: making('complete'),
+};
