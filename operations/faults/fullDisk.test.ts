@@ -5,7 +5,8 @@ import { expect, onTestFinished, test } from 'vitest';
 import { People, sendOffer, uploadPhoto } from '../../e2e/support/people';
 import { startServer } from '../../e2e/support/server';
 import { startPostgres } from '../../scripts/support/postgres.js';
-import { newInstallation, temporaryFolder } from '../support/installation';
+import { newInstallation } from '../support/installation';
+import { temporaryFolder } from '../support/test';
 
 const canMount = process.platform === 'linux' && process.getuid?.() === 0;
 

@@ -1,15 +1,14 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, onTestFinished, test } from 'vitest';
 import { People } from '../../e2e/support/people';
+import { startServer } from '../../e2e/support/server';
 import { freePort } from '../../scripts/support/ports.js';
 import { startPostgres } from '../../scripts/support/postgres.js';
 import { startSeaweedFs } from '../../scripts/support/seaweedfs.js';
-import { newInstallation, temporaryFolder, type Settings } from '../support/installation';
-import { startServer } from '../../e2e/support/server';
-import { sellOffers } from './offers';
-import { underWorkload } from './workload';
+import { newInstallation, type Settings } from '../support/installation';
+import { temporaryFolder } from '../support/test';
+import { underWorkload } from '../workload/workload';
 
-const activities = [sellOffers];
 const kills = 20;
 const postgresCrashesAfter = [5, 10, 15];
 
@@ -54,7 +53,7 @@ test('two servers are killed, and PostgreSQL crashes', async () => {
   const origins = servers.map(({ url }) => url);
   const people = await installation.peopleAt(origins[0]!);
 
-  const figures = await underWorkload({ people, origins, activities }, async () => {
+  const figures = await underWorkload({ people, origins }, async () => {
     for (let kill = 1; kill <= kills; kill++) {
       await aWhile();
       await servers[kill % servers.length]!.killAndRestart();
@@ -73,7 +72,7 @@ test('two servers are killed, and PostgreSQL crashes', async () => {
 
 test('the demo on its embedded database is killed', async () => {
   const server = await supervised('demo', { DATA_DIR: await temporaryFolder() });
-  const workload = { people: new People(server.url), origins: [server.url], activities };
+  const workload = { people: new People(server.url), origins: [server.url] };
   const figures = await underWorkload(workload, async () => {
     for (let kill = 1; kill <= kills; kill++) {
       await aWhile();

@@ -4,7 +4,6 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
-import { onTestFinished } from 'vitest';
 import { People } from '../../e2e/support/people';
 import { cliPath, startServer, type RunningServer } from '../../e2e/support/server';
 
@@ -29,12 +28,6 @@ export async function query<Row extends object>(url: string, text: string): Prom
   } finally {
     await client.end();
   }
-}
-
-export async function temporaryFolder(): Promise<string> {
-  const folder = await mkdtemp(join(tmpdir(), 'marketplace-operations-'));
-  onTestFinished(() => rm(folder, { recursive: true }));
-  return folder;
 }
 
 /** Runs a command of the built package to its end. */

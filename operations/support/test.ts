@@ -1,4 +1,7 @@
-import { test as base } from 'vitest';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { test as base, onTestFinished } from 'vitest';
 import { newInstallation, type Installation } from './installation';
 
 export const test = base.extend<{ installation: Installation }>({
@@ -9,3 +12,9 @@ export const test = base.extend<{ installation: Installation }>({
     await installation.remove();
   },
 });
+
+export async function temporaryFolder(): Promise<string> {
+  const folder = await mkdtemp(join(tmpdir(), 'marketplace-operations-'));
+  onTestFinished(() => rm(folder, { recursive: true }));
+  return folder;
+}

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { drawnPhoto } from '../../e2e/support/photos';
 import { liveView } from './liveView';
-import type { Activity } from './workload';
+import type { Activity } from './pair';
 
 const agreedCents = 4000;
 

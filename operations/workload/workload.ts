@@ -1,23 +1,10 @@
 import assert from 'node:assert/strict';
 import type { People } from '../../e2e/support/people';
-import { PersistentClient, type Tally } from './persistentClient';
-
-/** One shopper and one store, and what their wallets should hold by the answers that they got. */
-export interface Pair {
-  shopper: PersistentClient;
-  owner: PersistentClient;
-  storeId: string;
-  books: { shopperCents: number; ownerCents: number };
-}
-
-/** Something that a pair does over and over, and its check afterwards, which returns counts. */
-export type Activity = (pair: Pair) => Promise<{
-  step: () => Promise<void>;
-  audit: () => Promise<Record<string, number>>;
-}>;
+import { activities } from './activities';
+import { newPair } from './pair';
+import { newTally, type PersistentClient } from './persistentClient';
 
 const pairCount = 3;
-const walletCents = 10_000_000;
 
 async function auditWallet(client: PersistentClient, expectedCents: number): Promise<void> {
   const { walletBalanceCents } = await client.read((api) => api.readAccount());
@@ -33,23 +20,13 @@ async function auditWallet(client: PersistentClient, expectedCents: number): Pro
 
 /** Keeps every activity going while `faults` runs, and then checks all that was acknowledged. */
 export async function underWorkload(
-  { people, origins, activities }: { people: People; origins: string[]; activities: Activity[] },
+  { people, origins }: { people: People; origins: string[] },
   faults: () => Promise<void>,
 ): Promise<Record<string, number>> {
-  const tally: Tally = { writes: 0, retriedWrites: 0, reconnections: 0 };
-  const pairs: Pair[] = [];
-  for (let count = 0; count < pairCount; count++) {
-    const [shopper, owner] = [
-      await people.shopper({ walletCents }),
-      await people.owner({ walletCents }),
-    ];
-    pairs.push({
-      shopper: new PersistentClient(origins, shopper.token, tally),
-      owner: new PersistentClient(origins, owner.token, tally),
-      storeId: owner.store.id,
-      books: { shopperCents: walletCents, ownerCents: walletCents },
-    });
-  }
+  const tally = newTally();
+  const pairs = await Promise.all(
+    Array.from({ length: pairCount }, () => newPair(people, origins, tally)),
+  );
   const running = await Promise.all(
     pairs.flatMap((pair) => activities.map((begin) => begin(pair))),
   );

@@ -12,6 +12,10 @@ export interface Tally {
   reconnections: number;
 }
 
+export function newTally(): Tally {
+  return { writes: 0, retriedWrites: 0, reconnections: 0 };
+}
+
 /** Calls as a phone behind a load balancer would: any server, and again until one answers. */
 export class PersistentClient {
   private turn = Math.floor(Math.random() * 2);

@@ -1,0 +1,3 @@
+import { sellOffers } from './offers';
+
+export const activities = [sellOffers];
