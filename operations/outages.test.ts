@@ -13,8 +13,9 @@ test('without PostgreSQL it says so, then carries on by itself', async ({ instal
   const { url } = await installation.start({ DATABASE_URL: database.url });
   const people = await installation.peopleAt(url);
   const [sender, owner] = [await people.shopper(), await people.owner()];
-  const { id } = await sendOffer(sender, owner);
   const before = await openSocket({ url }, sender);
+  const { id } = await sendOffer(sender, owner);
+  await before.receives({ id });
   const accept = () => owner.api.acceptOffer({ params: { id } });
 
   database.cut();

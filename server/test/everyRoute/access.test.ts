@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { signUp, signUpAdmin, signUpOwner } from '../support/people';
+import { startTestServer } from '../support/server';
 import { collectionOf, everyRoute, send, soundRequest } from './requests';
 import { buildWorld } from './world';
 
@@ -23,7 +24,7 @@ const openToAnyone = [
 /** They name a public record, and read it or change only what is the caller's own. */
 const aboutPublicRecords = ['readStore'];
 
-const world = await buildWorld();
+const world = await buildWorld(await startTestServer());
 
 // New people each time, since a route may sign them out or delete them.
 const outsiders = {

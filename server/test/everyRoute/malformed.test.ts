@@ -3,11 +3,11 @@ import { idempotencyHeader, type Route } from '@marketplace/contract/route';
 import { clientFrame } from '@marketplace/contract/socket';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { transact } from '../../src/core/transaction';
-import { startSession } from '../../src/modules/accounts/sessions';
+import { createLog } from '../../src/cli/log';
+import { startTestServer } from '../support/server';
 import { openSocket } from '../support/socket';
 import { everyRoute, jsonSchemaOf, sampleOf, send, soundRequest, type Request } from './requests';
-import { buildWorld } from './world';
+import { buildWorld, type World } from './world';
 
 const seed = Number(process.env.SEED ?? 7);
 const nilId = '00000000-0000-0000-0000-000000000000';
@@ -79,28 +79,28 @@ function* malformed(route: Route, sound: Request): Generator<Request> {
   }
 }
 
-const world = await buildWorld();
-
-// A route may end the session that calls it.
-const newSession = ({ id }: { id: string }) =>
-  transact(world.server.context, (tx) => startSession(tx, id));
+const loggedErrors: string[] = [];
+const log = createLog('error', { write: (line) => loggedErrors.push(line) });
+const server = await startTestServer({}, { log });
+const untouched = await buildWorld(server);
 
 test.each(everyRoute)('%s never fails on a malformed request', async (_, route) => {
+  // One route's successes must not close the records, or end the sessions, that the next needs.
+  const world = route.method === 'GET' ? untouched : await buildWorld(server);
   const callers = route.access === 'admin' ? [world.admin] : world.parties;
-  const sessions = await Promise.all(callers.map(newSession));
   const failures: string[] = [];
   for (const request of malformed(route, soundRequest(route, world))) {
-    for (const { token } of sessions) {
+    for (const { token } of callers) {
       const { status, text } = await send(world, route, request, token);
       const isClear = status < 400 || errorBody.safeParse(JSON.parse(text)).success;
       if (status >= 500 || !isClear)
         failures.push(`${status} ${JSON.stringify(request).slice(0, 300)}`);
     }
   }
-  expect(failures).toEqual([]);
+  expect(failures, loggedErrors.at(-1)).toEqual([]);
 });
 
-function* malformedFrames(): Generator<string | Buffer> {
+function* malformedFrames(world: World): Generator<string | Buffer> {
   yield* badBodies.map((body) => Buffer.from(body, 'latin1'));
   for (const schema of clientFrame.options.map(jsonSchemaOf)) {
     const sound = sampleOf(schema, world.fields) as object;
@@ -112,11 +112,12 @@ function* malformedFrames(): Generator<string | Buffer> {
 }
 
 test('a malformed frame is refused, or closes only its own socket', async () => {
-  const session = await newSession(world.parties[0]!);
-  const open = async () => (await openSocket(world.server, session)).socket;
+  const world = await buildWorld(server);
+  const earlierErrors = loggedErrors.length;
+  const open = async () => (await openSocket(server, world.parties[0]!)).socket;
   const bystander = await open();
 
-  for (const frame of malformedFrames()) {
+  for (const frame of malformedFrames(world)) {
     const socket = await open();
     const outcome = new Promise<string | number>((resolve) => {
       socket.on('close', resolve).on('message', (data) => resolve(data.toString()));
@@ -126,7 +127,7 @@ test('a malformed frame is refused, or closes only its own socket', async () => 
     socket.terminate();
   }
 
-  expect(world.loggedErrors).toEqual([]);
+  expect(loggedErrors.slice(earlierErrors)).toEqual([]);
   expect(bystander.readyState).toBe(bystander.OPEN);
   bystander.terminate();
 });

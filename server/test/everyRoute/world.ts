@@ -1,37 +1,36 @@
-import { createLog } from '../../src/cli/log';
 import { sendOffer } from '../support/offers';
 import { signUp, signUpAdmin, signUpOwner } from '../support/people';
 import { plainImage } from '../support/photos';
-import { startTestServer } from '../support/server';
+import type { TestServer } from '../support/server';
 
 const secret = 'Confidential';
 
 /** A shopper and a store, with one of every kind of record between them. */
-export async function buildWorld() {
-  const loggedErrors: string[] = [];
-  const log = createLog('error', { write: (line) => loggedErrors.push(line) });
-  const server = await startTestServer({}, { log });
+export async function buildWorld(server: TestServer) {
   const [shopper, owner] = [await signUp(server), await signUpOwner(server)];
   const offer = await sendOffer(shopper, owner.storeId, { title: secret });
+  const ticket = await shopper.call('openTicket', { body: { subject: secret, body: secret } });
 
   /** By the name that stands before an id in a path. */
   const records: Record<string, string | undefined> = {
     media: offer.imageKeys[0],
     offers: offer.id,
     stores: owner.storeId,
+    tickets: ticket.id,
+    users: shopper.id,
   };
   /** Fields of a request for which not just any value will do. */
   const fields = {
     answer: 'c3RhdGU9eA',
     categoryId: offer.categoryId,
     email: 'someone@example.com',
+    amountCents: 100,
     imageKeys: offer.imageKeys,
     storeId: owner.storeId,
   };
 
   return {
     server,
-    loggedErrors,
     parties: [shopper, owner],
     admin: await signUpAdmin(server),
     records,
