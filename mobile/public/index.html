@@ -37,6 +37,16 @@
         outline: 2px solid var(--colors-tint);
         outline-offset: 1px;
       }
+      @media (prefers-reduced-motion: no-preference) {
+        .rises {
+          animation: rise 160ms ease-out;
+        }
+      }
+      @keyframes rise {
+        from {
+          transform: translateY(48px);
+        }
+      }
     </style>
   </head>
   <body>

@@ -1,15 +1,12 @@
 import { accountRoutes, type User } from '@marketplace/contract/accounts';
-import { QueryObserver, useQuery, type QueryObserverOptions } from '@tanstack/react-query';
-import type { ApiError } from '../lib/apiError';
+import { QueryObserver, useQuery, type DefinedInitialDataOptions } from '@tanstack/react-query';
 import { setLanguage } from '../lib/i18n';
 import { endSession, startSession, useSession } from '../lib/session';
 import { queryClient, recordKey } from './cache';
 import { call } from './client';
 import { useWrite, type Write } from './hooks';
 
-function accountQuery(
-  atSignIn: User,
-): QueryObserverOptions<User, ApiError> & { initialData: User } {
+function accountQuery(atSignIn: User): DefinedInitialDataOptions<User> {
   return {
     queryKey: recordKey('account', atSignIn.id),
     queryFn: ({ signal }) => call(accountRoutes.readAccount, { signal }),

@@ -1,71 +1,70 @@
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { InfiniteData } from '@tanstack/react-query';
-import {
-  persistQueryClient,
-  removeOldestQuery,
-  type PersistedClient,
-} from '@tanstack/react-query-persist-client';
+import { dehydrate, hydrate, type DehydratedState, type InfiniteData } from '@tanstack/react-query';
 import { accountStorage } from '../lib/storage';
 import { cacheLifeMs, queryClient } from './cache';
 
 const storageKey = 'queries';
+const saveDelayMs = 500;
 
 /** Bounds the stored copy, which shares a browser's few megabytes with the drafts. */
 const kept = { queries: 150, pages: 2 };
 
-function isPaged(data: unknown): data is InfiniteData<unknown> {
-  return typeof data === 'object' && data !== null && 'pageParams' in data;
+function firstPages(data: unknown): unknown {
+  if (typeof data !== 'object' || data === null || !('pageParams' in data)) return data;
+  const { pages, pageParams } = data as InfiniteData<unknown>;
+  return { pages: pages.slice(0, kept.pages), pageParams: pageParams.slice(0, kept.pages) };
 }
 
-function serialize(client: PersistedClient): string {
-  const queries = [...client.clientState.queries]
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .slice(0, kept.queries)
-    .map(({ state: { data, ...state }, ...query }) => ({
-      ...query,
-      state: {
-        ...state,
-        // The last good data is kept, without the failure of a later refetch.
-        status: 'success',
-        error: null,
-        fetchFailureReason: null,
-        isInvalidated: true,
-        data: isPaged(data)
-          ? {
-              pages: data.pages.slice(0, kept.pages),
-              pageParams: data.pageParams.slice(0, kept.pages),
-            }
-          : data,
-      },
-    }));
-  return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
+function snapshot(): DehydratedState {
+  const { queries } = dehydrate(queryClient, {
+    shouldDehydrateQuery: ({ state }) =>
+      state.data !== undefined && Date.now() - state.dataUpdatedAt < cacheLifeMs,
+    serializeData: firstPages,
+  });
+  return {
+    mutations: [],
+    queries: queries
+      .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+      .slice(0, kept.queries)
+      // The last good data is kept as stale, without the failure of a later refetch.
+      .map((query) => ({
+        ...query,
+        state: {
+          ...query.state,
+          status: 'success',
+          error: null,
+          fetchFailureReason: null,
+          isInvalidated: true,
+        },
+      })),
+  };
 }
 
-/** Keeps this person's reads on the device. The returned function wipes them, there and in memory. */
+/**
+ * Restores this person's reads before the first render, and keeps them on the device.
+ * The returned function wipes them, there and in memory.
+ */
 export function keepCacheStored(accountId: string): () => void {
   const storage = accountStorage(accountId);
-  let wiped = false;
+  const stored = storage.getString(storageKey);
+  if (stored) hydrate(queryClient, JSON.parse(stored) as DehydratedState);
 
-  const [stopStoring] = persistQueryClient({
-    queryClient,
-    maxAge: cacheLifeMs,
-    dehydrateOptions: { shouldDehydrateQuery: ({ state }) => state.data !== undefined },
-    persister: createAsyncStoragePersister({
-      key: storageKey,
-      serialize,
-      retry: removeOldestQuery,
-      storage: {
-        getItem: (key) => storage.getString(key),
-        // Writes are throttled, so one can come after the wipe.
-        setItem: (key, value) => wiped || storage.set(key, value),
-        removeItem: (key) => void storage.remove(key),
-      },
-    }),
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  function save(): void {
+    timer = undefined;
+    try {
+      storage.set(storageKey, JSON.stringify(snapshot()));
+    } catch {
+      // Storage is full. What can be read again makes way for drafts.
+      storage.remove(storageKey);
+    }
+  }
+  const stopSaving = queryClient.getQueryCache().subscribe((event) => {
+    if (event.type === 'updated') timer ??= setTimeout(save, saveDelayMs);
   });
 
   return () => {
-    wiped = true;
-    stopStoring();
+    stopSaving();
+    clearTimeout(timer);
     storage.remove(storageKey);
     queryClient.clear();
   };

@@ -35,7 +35,7 @@ const fallbackFonts = Platform.OS === 'web' ? ', system-ui, sans-serif' : '';
 
 const measures = {
   fonts: { regular: `Inter-Regular${fallbackFonts}`, bold: `Inter-SemiBold${fallbackFonts}` },
-  fontSize: { small: 14, body: 16, large: 18, heading: 20, title: 24, display: 32 },
+  fontSize: { caption: 12, small: 14, body: 16, large: 18, heading: 20, title: 24, display: 32 },
   space: { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 },
   radius: { box: 4, pill: 999 },
   size: { target: 44, control: 48, thumbnail: 75, form: 640, grid: 1200 },

@@ -2,4 +2,16 @@ import type { Texts } from '../../texts';
 
 export default {
   insufficient: 'Onvoldoende saldo',
+  title: 'Wallet',
+  purpose: 'Om in de app te besteden.',
+  history: 'Geschiedenis',
+  empty: 'Nog niets bij- of afgeschreven',
+  emptyHint: 'Verkoop iets aan een winkel en laat het in je wallet betalen.',
+  offerPaid: 'Artikel ingekocht',
+  reason: {
+    order_payment: 'Bestelling betaald',
+    refund: 'Terugbetaling',
+    offer_payout: 'Artikel aan een winkel verkocht',
+    adjustment: 'Correctie',
+  },
 } satisfies Texts['wallet'];

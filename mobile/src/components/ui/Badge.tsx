@@ -1,0 +1,54 @@
+import { largestCount } from '@marketplace/contract/limits';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { useLocale } from '../../lib/i18n';
+import type { Color } from '../../styles/themes';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+const tones = {
+  /** It is the reader's turn. */
+  attention: { fill: 'accent', ink: 'onAccent' },
+  neutral: { fill: 'surface', ink: 'text' },
+  success: { fill: 'surface', ink: 'success' },
+  danger: { fill: 'surface', ink: 'danger' },
+  muted: { fill: 'surface', ink: 'muted' },
+} satisfies Record<string, { fill: Color; ink: Color }>;
+
+export type Tone = keyof typeof tones;
+
+export function Badge({ label, tone = 'neutral' }: { label: string; tone?: Tone }): ReactNode {
+  return (
+    <View style={styles.badge(tones[tone].fill)}>
+      <AppText size="small" bold centered color={tones[tone].ink}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+export function countLabel(count: number): string {
+  return count > largestCount ? `${largestCount}+` : String(count);
+}
+
+/** Nothing at zero. */
+export function CountBadge({ count = 0 }: { count?: number }): ReactNode {
+  return count > 0 && <Badge label={countLabel(count)} tone="attention" />;
+}
+
+export function VerifiedBadge(): ReactNode {
+  const { t } = useLocale();
+  return <Icon name="checkmark-circle" size={18} color="tint" label={t('app.verified')} />;
+}
+
+const styles = StyleSheet.create((theme) => ({
+  badge: (fill: Color) => ({
+    flexShrink: 1,
+    minWidth: 24,
+    paddingHorizontal: theme.space.sm,
+    paddingVertical: 2,
+    borderRadius: theme.radius.pill,
+    backgroundColor: theme.colors[fill],
+  }),
+}));

@@ -1,0 +1,100 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+import { haptics } from '../../lib/haptics';
+import { AppText } from './AppText';
+import { countLabel } from './Badge';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Stack';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface ChipProps extends TouchableProps {
+  label: string;
+  selected?: boolean;
+  icon?: IconName;
+  count?: number;
+}
+
+export function Chip({
+  label,
+  selected = false,
+  icon,
+  count,
+  onPress,
+  style,
+  ...props
+}: ChipProps): ReactNode {
+  const ink = selected ? 'background' : 'text';
+  return (
+    <Touchable
+      {...props}
+      style={[styles.chip(selected), style]}
+      onPress={() => {
+        haptics.tap();
+        onPress();
+      }}
+    >
+      {icon && <Icon name={icon} size={18} color={ink} />}
+      <AppText size="small" color={ink}>
+        {label}
+      </AppText>
+      {count !== undefined && (
+        <AppText size="small" bold color={ink}>
+          {countLabel(count)}
+        </AppText>
+      )}
+    </Touchable>
+  );
+}
+
+export interface ChipOption<Value> {
+  value: Value;
+  label: string;
+  icon?: IconName;
+  count?: number;
+}
+
+interface ChipGroupProps<Value> {
+  /** Names the choice for a screen reader. */
+  label: string;
+  options: readonly ChipOption<Value>[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+}
+
+/** One choice among a few. Put it in a `FieldFrame` to give it a visible label and an error. */
+export function ChipGroup<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChipGroupProps<Value>): ReactNode {
+  return (
+    <Row wrap role="radiogroup" aria-label={label}>
+      {options.map(({ value: option, ...look }) => (
+        <Chip
+          key={option}
+          {...look}
+          role="radio"
+          aria-checked={option === value}
+          selected={option === value}
+          onPress={() => onChange(option)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  chip: (selected: boolean) => ({
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    maxWidth: '100%',
+    paddingHorizontal: theme.space.lg,
+    borderRadius: theme.radius.pill,
+    borderWidth: 1,
+    borderColor: selected ? theme.colors.text : theme.colors.border,
+    backgroundColor: selected ? theme.colors.text : 'transparent',
+  }),
+}));

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { useOnline } from '../../lib/online';
+import { AppText, ErrorText } from './AppText';
+import { Button, type ButtonKind } from './Button';
+import { Screen } from './Screen';
+import { Stack } from './Stack';
+import { OfflineReason } from './States';
+import type { Submission } from './useSchemaForm';
+
+interface SubmitProps {
+  submission: Pick<Submission, 'submit' | 'pending' | 'failure'>;
+  label: string;
+  kind?: ButtonKind;
+}
+
+/** Sends a form. It shows why that failed, and is disabled offline, with the reason. */
+export function SubmitButton({ submission, label, kind }: SubmitProps): ReactNode {
+  const isOnline = useOnline();
+  return (
+    <Stack gap="sm">
+      <ErrorText centered>{isOnline && submission.failure}</ErrorText>
+      <Button
+        label={label}
+        kind={kind}
+        busy={submission.pending}
+        disabled={!isOnline}
+        onPress={submission.submit}
+      />
+      <OfflineReason />
+    </Stack>
+  );
+}
+
+interface FormScreenProps {
+  submission: Submission;
+  submitLabel: string;
+  /** A line under the button. */
+  footnote?: string;
+  children: ReactNode;
+}
+
+/** Scrolling fields over a pinned button that the keyboard never hides. */
+export function FormScreen({
+  submission,
+  submitLabel,
+  footnote,
+  children,
+}: FormScreenProps): ReactNode {
+  return (
+    <Screen
+      refusals={submission.refusals}
+      footer={
+        <>
+          <SubmitButton submission={submission} label={submitLabel} />
+          {footnote && (
+            <AppText size="small" color="muted" centered>
+              {footnote}
+            </AppText>
+          )}
+        </>
+      }
+    >
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { SheetHost } from '../components/ui/Sheet';
+import { useIsSignedIn, useIsSignedOut } from '../lib/session';
+import { authScreens } from './auth/screens';
+import { NotFoundScreen } from './NotFoundScreen';
+import { titled } from './options';
+import { Tabs } from './Tabs';
+import { TopBar } from './TopBar';
+import { walletScreens } from './wallet/screens';
+
+export const RootStack = createNativeStackNavigator({
+  // A link that was opened while signed out is followed after signing in.
+  UNSTABLE_routeNamesChangeBehavior: 'lastUnhandled',
+  layout: ({ children }) => <SheetHost>{children}</SheetHost>,
+  screenOptions: {
+    header: ({ options, back, navigation }) => (
+      <TopBar options={options} onBack={back && navigation.goBack}>
+        {options.headerRight?.({ canGoBack: Boolean(back) })}
+      </TopBar>
+    ),
+  },
+  groups: {
+    SignedIn: {
+      if: useIsSignedIn,
+      screens: {
+        Tabs: { screen: Tabs, options: { headerShown: false } },
+        ...walletScreens,
+        NotFound: { screen: NotFoundScreen, linking: '*', options: titled('app.name') },
+      },
+    },
+    SignedOut: { if: useIsSignedOut, screens: authScreens },
+  },
+});
+
+type RootStackType = typeof RootStack;
+
+// Types `useNavigation().navigate` everywhere.
+declare module '@react-navigation/core' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+  interface RootNavigator extends RootStackType {}
+}

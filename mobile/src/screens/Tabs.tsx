@@ -1,0 +1,32 @@
+import { createBottomTabNavigator, useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { TabBarOverlap } from '../components/ui/Screen';
+import { haptics } from '../lib/haptics';
+import { profileTab } from './profile/screens';
+import { tabBarFloats, TabBarGround } from './TabBarGround';
+import { TopBar } from './TopBar';
+
+function AboveTabBar({ children }: { children: ReactNode }): ReactNode {
+  const height = useBottomTabBarHeight();
+  return <TabBarOverlap value={tabBarFloats ? height : 0}>{children}</TabBarOverlap>;
+}
+
+export const Tabs = createBottomTabNavigator({
+  backBehavior: 'history',
+  screenOptions: {
+    header: ({ options }) => <TopBar options={options} />,
+    tabBarLabelPosition: 'below-icon',
+    tabBarBackground: () => <TabBarGround />,
+    tabBarStyle: [
+      tabBarFloats && { position: 'absolute' },
+      Platform.OS === 'web' && { height: 56 },
+    ],
+  },
+  screenLayout: ({ children }) => <AboveTabBar>{children}</AboveTabBar>,
+  screenListeners: { tabPress: haptics.tap },
+  // In this order: Home, Messages, Sell, Cart, Profile.
+  screens: {
+    Profile: profileTab,
+  },
+});

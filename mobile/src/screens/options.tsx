@@ -1,0 +1,59 @@
+import type { TextKey } from '@marketplace/contract/texts';
+import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { AppText } from '../components/ui/AppText';
+import { Icon, type IconName } from '../components/ui/Icon';
+import { useLocale, type Locale } from '../lib/i18n';
+
+/** A screen's `title` is a text's key, so that it follows a change of language. */
+export function titled(title: TextKey): { title: TextKey } {
+  return { title };
+}
+
+export interface TitleOptions {
+  title?: string;
+  /** Set by a screen whose title is data, such as a store's name. */
+  headerTitle?: unknown;
+}
+
+export function titleOf({ title, headerTitle }: TitleOptions, { t }: Locale): string {
+  return typeof headerTitle === 'string'
+    ? headerTitle
+    : t((title as TextKey | undefined) ?? 'app.name');
+}
+
+type Filled<Name> = Name extends `${infer Base}-outline` ? Base & IconName : never;
+
+/** A tab's options. Its icon is an outline that fills when the tab is active. */
+export function tabbed(
+  label: TextKey,
+  icon: Filled<IconName>,
+  title: TextKey = label,
+): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarIcon: ({ focused }) => (
+      <Icon
+        name={focused ? icon : `${icon}-outline`}
+        size={26}
+        color={focused ? 'text' : 'muted'}
+      />
+    ),
+    tabBarLabel: ({ focused }) => <TabLabel label={label} focused={focused} />,
+  };
+}
+
+function TabLabel({ label, focused }: { label: TextKey; focused: boolean }): ReactNode {
+  const { t } = useLocale();
+  return (
+    <AppText
+      size="caption"
+      bold={focused}
+      color={focused ? 'text' : 'muted'}
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.2}
+    >
+      {t(label)}
+    </AppText>
+  );
+}

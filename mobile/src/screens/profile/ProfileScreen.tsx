@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { signOut, useAccount } from '../../api/account';
+import { ProfileHead } from '../../components/profile/ProfileHead';
+import { ProfileLink, ProfileLinks } from '../../components/profile/ProfileLinks';
+import { Button } from '../../components/ui/Button';
+import { Screen } from '../../components/ui/Screen';
+import { useLocale } from '../../lib/i18n';
+
+export default function ProfileScreen(): ReactNode {
+  const { t } = useLocale();
+  const { navigate } = useNavigation();
+  const account = useAccount();
+  return (
+    <Screen>
+      <ProfileHead account={account} />
+      <ProfileLinks>
+        <ProfileLink
+          icon="wallet-outline"
+          label={t('wallet.title')}
+          onPress={() => navigate('Wallet')}
+        />
+      </ProfileLinks>
+      <Button kind="link" label={t('profile.signOut')} onPress={signOut} />
+    </Screen>
+  );
+}
