@@ -146,6 +146,16 @@ test('only its two parties see a repair and its photos', async () => {
   }
 });
 
+test('both parties reach one chat about a repair, and nobody else', async () => {
+  const body = { contextType: 'repair', contextId: await repairIn('submitted') } as const;
+  const chat = await requester.call('openConversation', { body });
+  expect(await store.call('openConversation', { body })).toMatchObject({
+    id: chat.id,
+    subject: 'Aster One',
+  });
+  expect((await stranger.attempt('openConversation', { body })).status).toBe(404);
+});
+
 test('lists page without a gap or a repeat, and the store counts as recent', async () => {
   const [person, owner] = await Promise.all([signUp(server), signUpOwner(server)]);
   const body = { ...details, storeId: owner.storeId, imageKeys: [await uploadPhoto(person)] };

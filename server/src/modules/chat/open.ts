@@ -1,4 +1,5 @@
 import type { ChatContext, ChatSubject } from '@marketplace/contract/chat';
+import { deviceName } from '@marketplace/contract/repairs';
 import { text } from '@marketplace/contract/texts';
 import { and, eq } from 'drizzle-orm';
 import { conflict, found, notFound } from '../../core/refusal';
@@ -6,6 +7,7 @@ import type { Transaction } from '../../core/transaction';
 import type { Queries } from '../../db/database';
 import { conversations } from '../../db/schema/chat';
 import { offers } from '../../db/schema/offers';
+import { repairs } from '../../db/schema/repairs';
 import { stores } from '../../db/schema/stores';
 import { onlyRow } from '../../db/statements';
 import type { Party } from './parties';
@@ -23,7 +25,14 @@ const findTopic: Record<ChatSubject, (db: Queries, id: string) => Promise<Topic[
       .select({ buyerId: offers.senderId, storeId: offers.storeId, subject: offers.title })
       .from(offers)
       .where(eq(offers.id, id)),
-  repair: () => Promise.resolve([]),
+  async repair(db, id) {
+    const rows = await db.select().from(repairs).where(eq(repairs.id, id));
+    return rows.map((row) => ({
+      buyerId: row.requesterId,
+      storeId: row.storeId,
+      subject: deviceName(row),
+    }));
+  },
   order: () => Promise.resolve([]),
   product: () => Promise.resolve([]),
 };
