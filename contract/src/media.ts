@@ -25,18 +25,23 @@ export const photo = z
 export type Photo = z.infer<typeof photo>;
 
 /** As many photos as a record may have. A form counts its tiles with this before they have keys. */
-export function photoList<Entry extends z.ZodType>(entry: Entry): z.ZodArray<Entry> {
+export function photoList<Entry extends z.ZodType>(entry: Entry, fewest = 1): z.ZodArray<Entry> {
   return z
     .array(entry, problem('media.noPhotos'))
-    .min(1)
+    .min(fewest)
     .max(photoLimits.perRecord, problem('media.tooMany', { max: photoLimits.perRecord }));
 }
 
+function distinctKeys(fewest: number): z.ZodArray<typeof id> {
+  return photoList(id, fewest).refine(
+    (keys) => new Set(keys).size === keys.length,
+    problem('media.repeated'),
+  );
+}
+
 /** The photos of a record, cover first. */
-export const imageKeys = photoList(id).refine(
-  (keys) => new Set(keys).size === keys.length,
-  problem('media.repeated'),
-);
+export const imageKeys = distinctKeys(1);
+export const optionalImageKeys = distinctKeys(0);
 
 export const mediaRoutes = defineRoutes({
   uploadPhoto: {

@@ -1,6 +1,7 @@
 import { accountRoutes } from './accounts';
 import { addressRoutes } from './addresses';
 import { adminRoutes } from './admin';
+import { cartRoutes } from './cart';
 import { categoryRoutes } from './categories';
 import { externalSignInRoutes } from './externalSignIn';
 import { chatRoutes } from './chat';
@@ -10,6 +11,7 @@ import { notificationRoutes } from './notifications';
 import { offerRoutes } from './offers';
 import { ownStoreRoutes } from './ownStore';
 import { repairRoutes } from './repairs';
+import { productRoutes } from './products';
 import { storeRoutes } from './stores';
 import { supportRoutes } from './support';
 import { walletRoutes } from './wallet';
@@ -19,6 +21,7 @@ export const routes = {
   ...accountRoutes,
   ...addressRoutes,
   ...adminRoutes,
+  ...cartRoutes,
   ...categoryRoutes,
   ...externalSignInRoutes,
   ...chatRoutes,
@@ -28,6 +31,7 @@ export const routes = {
   ...offerRoutes,
   ...ownStoreRoutes,
   ...repairRoutes,
+  ...productRoutes,
   ...storeRoutes,
   ...supportRoutes,
   ...walletRoutes,

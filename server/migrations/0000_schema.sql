@@ -71,6 +71,40 @@ CREATE TABLE "update_deliveries" (
 	"last_user_id" uuid
 );
 --> statement-breakpoint
+CREATE TABLE "cart_lines" (
+	"user_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"quantity" integer NOT NULL,
+	"added_at" timestamp(3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	CONSTRAINT "cart_lines_user_id_product_id_pk" PRIMARY KEY("user_id","product_id"),
+	CONSTRAINT "cart_lines_quantity_positive" CHECK ("cart_lines"."quantity" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "products" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"store_id" uuid NOT NULL,
+	"store_status" text NOT NULL,
+	"store_country" text NOT NULL,
+	"category_id" uuid NOT NULL,
+	"price_cents" bigint NOT NULL,
+	"stock" integer NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	"updated_at" timestamp(3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	"search_words" "tsvector" NOT NULL,
+	"title" text NOT NULL,
+	"description" text NOT NULL,
+	"photos" jsonb NOT NULL,
+	CONSTRAINT "products_stock_not_negative" CHECK ("products"."stock" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "wishlist_items" (
+	"user_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"added_at" timestamp(3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	CONSTRAINT "wishlist_items_user_id_product_id_pk" PRIMARY KEY("user_id","product_id")
+);
+--> statement-breakpoint
 CREATE TABLE "categories" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"parent_id" uuid,
@@ -247,7 +281,8 @@ CREATE TABLE "stores" (
 	"search_text" text NOT NULL,
 	"created_at" timestamp(3) with time zone DEFAULT clock_timestamp() NOT NULL,
 	CONSTRAINT "stores_ownerId_unique" UNIQUE("owner_id"),
-	CONSTRAINT "stores_slug_unique" UNIQUE("slug")
+	CONSTRAINT "stores_slug_unique" UNIQUE("slug"),
+	CONSTRAINT "stores_id_status_country_unique" UNIQUE("id","status","country")
 );
 --> statement-breakpoint
 CREATE TABLE "ticket_replies" (
@@ -286,6 +321,12 @@ ALTER TABLE "addresses" ADD CONSTRAINT "addresses_user_id_users_id_fk" FOREIGN K
 ALTER TABLE "admin_actions" ADD CONSTRAINT "admin_actions_admin_id_users_id_fk" FOREIGN KEY ("admin_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "admin_actions" ADD CONSTRAINT "admin_actions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "update_deliveries" ADD CONSTRAINT "update_deliveries_action_id_admin_actions_id_fk" FOREIGN KEY ("action_id") REFERENCES "public"."admin_actions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cart_lines" ADD CONSTRAINT "cart_lines_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cart_lines" ADD CONSTRAINT "cart_lines_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "products" ADD CONSTRAINT "products_category_id_categories_id_fk" FOREIGN KEY ("category_id") REFERENCES "public"."categories"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "products" ADD CONSTRAINT "products_store" FOREIGN KEY ("store_id","store_status","store_country") REFERENCES "public"."stores"("id","status","country") ON DELETE no action ON UPDATE cascade;--> statement-breakpoint
+ALTER TABLE "wishlist_items" ADD CONSTRAINT "wishlist_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wishlist_items" ADD CONSTRAINT "wishlist_items_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "categories" ADD CONSTRAINT "categories_parent_id_categories_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."categories"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -312,6 +353,17 @@ CREATE INDEX "users_to_erase" ON "users" USING btree ("deletion_requested_at") W
 CREATE INDEX "addresses_user_id_created_at_index" ON "addresses" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "admin_actions_created_at_id_index" ON "admin_actions" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "admin_actions_user_id_index" ON "admin_actions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "products_store_id_created_at_id_index" ON "products" USING btree ("store_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "products_by_time" ON "products" USING btree ("created_at","id","price_cents") WHERE "products"."active" and "products"."store_status" = 'verified';--> statement-breakpoint
+CREATE INDEX "products_by_price" ON "products" USING btree ("price_cents","id") WHERE "products"."active" and "products"."store_status" = 'verified';--> statement-breakpoint
+CREATE INDEX "products_category_by_time" ON "products" USING btree ("category_id","created_at","id","price_cents") WHERE "products"."active" and "products"."store_status" = 'verified';--> statement-breakpoint
+CREATE INDEX "products_category_by_price" ON "products" USING btree ("category_id","price_cents","id") WHERE "products"."active" and "products"."store_status" = 'verified';--> statement-breakpoint
+CREATE INDEX "products_country_by_time" ON "products" USING btree ("store_country","created_at","id","price_cents") WHERE "products"."active" and "products"."store_status" = 'verified';--> statement-breakpoint
+CREATE INDEX "products_country_by_price" ON "products" USING btree ("store_country","price_cents","id") WHERE "products"."active" and "products"."store_status" = 'verified';--> statement-breakpoint
+CREATE INDEX "products_both_by_time" ON "products" USING btree ("category_id","store_country","created_at","id","price_cents") WHERE "products"."active" and "products"."store_status" = 'verified';--> statement-breakpoint
+CREATE INDEX "products_both_by_price" ON "products" USING btree ("category_id","store_country","price_cents","id") WHERE "products"."active" and "products"."store_status" = 'verified';--> statement-breakpoint
+CREATE INDEX "products_words" ON "products" USING gin ("search_words") WITH (fastupdate=off) WHERE "products"."active" and "products"."store_status" = 'verified';--> statement-breakpoint
+CREATE INDEX "wishlist_items_user_id_added_at_product_id_index" ON "wishlist_items" USING btree ("user_id","added_at","product_id");--> statement-breakpoint
 CREATE INDEX "conversations_buyer_id_last_message_at_id_index" ON "conversations" USING btree ("buyer_id","last_message_at","id");--> statement-breakpoint
 CREATE INDEX "conversations_store_id_last_message_at_id_index" ON "conversations" USING btree ("store_id","last_message_at","id");--> statement-breakpoint
 CREATE INDEX "conversations_unread_by_buyer" ON "conversations" USING btree ("buyer_id") WHERE "conversations"."buyer_read_up_to" < "conversations"."last_sequence";--> statement-breakpoint

@@ -29,7 +29,7 @@ export function pageOf<Row>(rows: Row[], positionOf: (row: Row) => unknown[]): P
 }
 
 // PostgreSQL has no year 0.
-const timePosition = z.tuple([z.iso.datetime({ precision: 3 }).regex(/^[1-9]/), z.uuid()]);
+export const timePosition = z.tuple([z.iso.datetime({ precision: 3 }).regex(/^[1-9]/), z.uuid()]);
 
 /** The order and starting point of a list by time. Its position is `[time, id]`. */
 export function byTime(

@@ -16,6 +16,19 @@ export function prepared<Statement>(
   };
 }
 
+/** A prepared statement for each shape of a query. Shapes must be few: each is kept for good. */
+export function preparedByShape<Shape, Statement>(
+  build: (db: Queries, shape: Shape) => { prepare: (name: string) => Statement },
+): (db: Queries, shape: Shape) => Statement {
+  const byShape = new Map<string, (db: Queries) => Statement>();
+  return (db, shape) => {
+    const key = JSON.stringify(shape);
+    const statementOn = byShape.get(key) ?? prepared((queries) => build(queries, shape));
+    byShape.set(key, statementOn);
+    return statementOn(db);
+  };
+}
+
 /** A prepared statement's parameter. */
 export const given = sql.placeholder;
 

@@ -4,6 +4,7 @@ import { addressHandlers } from '../modules/accounts/addresses';
 import { externalSignInHandlers } from '../modules/accounts/externalSignIn';
 import { accountHandlers } from '../modules/accounts/routes';
 import { adminHandlers } from '../modules/admin/routes';
+import { catalogueHandlers } from '../modules/catalogue/routes';
 import { categoryHandlers } from '../modules/categories/routes';
 import { chatHandlers } from '../modules/chat/routes';
 import { mediaHandlers } from '../modules/media/routes';
@@ -18,6 +19,7 @@ export const handlers: Handlers<typeof routes> = {
   ...accountHandlers,
   ...addressHandlers,
   ...adminHandlers,
+  ...catalogueHandlers,
   ...categoryHandlers,
   ...externalSignInHandlers,
   ...chatHandlers,

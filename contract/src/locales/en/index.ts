@@ -3,6 +3,7 @@ import addresses from './addresses';
 import admin from './admin';
 import app from './app';
 import auth from './auth';
+import cart from './cart';
 import chat from './chat';
 import countries from './countries';
 import errors from './errors';
@@ -10,6 +11,7 @@ import fields from './fields';
 import media from './media';
 import myStore from './myStore';
 import offers from './offers';
+import products from './products';
 import profile from './profile';
 import repairs from './repairs';
 import stores from './stores';
@@ -22,6 +24,7 @@ export default {
   admin,
   app,
   auth,
+  cart,
   chat,
   countries,
   errors,
@@ -29,6 +32,7 @@ export default {
   media,
   myStore,
   offers,
+  products,
   profile,
   repairs,
   stores,

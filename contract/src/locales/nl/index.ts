@@ -4,6 +4,7 @@ import addresses from './addresses';
 import admin from './admin';
 import app from './app';
 import auth from './auth';
+import cart from './cart';
 import chat from './chat';
 import countries from './countries';
 import errors from './errors';
@@ -11,6 +12,7 @@ import fields from './fields';
 import media from './media';
 import myStore from './myStore';
 import offers from './offers';
+import products from './products';
 import profile from './profile';
 import repairs from './repairs';
 import stores from './stores';
@@ -23,6 +25,7 @@ export default {
   admin,
   app,
   auth,
+  cart,
   chat,
   countries,
   errors,
@@ -30,6 +33,7 @@ export default {
   media,
   myStore,
   offers,
+  products,
   profile,
   repairs,
   stores,

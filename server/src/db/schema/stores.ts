@@ -1,6 +1,6 @@
 import { countries } from '@marketplace/contract/countries';
 import { storeStatuses } from '@marketplace/contract/stores';
-import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { centsColumn, momentOfInsert, primaryId } from '../columns';
 import { users } from './accounts';
 
@@ -28,6 +28,8 @@ export const stores = pgTable(
     createdAt: momentOfInsert(),
   },
   (store) => [
+    // What products refer to, so that they follow a change of status or country.
+    unique().on(store.id, store.status, store.country),
     index().on(store.status, store.slug),
     index().on(store.status, store.country, store.slug),
   ],
