@@ -10,9 +10,12 @@ const openToAnyone = [
   'checkHealth',
   'finishExternalSignIn',
   'listCategories',
+  'listFeaturedProducts',
+  'listProducts',
   'listSignInMethods',
   'listStores',
   'readPhoto',
+  'readProduct',
   'readStore',
   'requestPasswordReset',
   'resetPassword',
@@ -22,7 +25,13 @@ const openToAnyone = [
 ];
 
 /** They name a public record, and read it or change only what is the caller's own. */
-const aboutPublicRecords = ['readStore'];
+const aboutPublicRecords = [
+  'readProduct',
+  'readStore',
+  'removeFromWishlist',
+  'saveToWishlist',
+  'setCartQuantity',
+];
 
 const world = await buildWorld(await startTestServer());
 
