@@ -7,14 +7,18 @@ import auth from './auth';
 import cart from './cart';
 import chat from './chat';
 import countries from './countries';
+import drafts from './drafts';
 import errors from './errors';
 import fields from './fields';
 import media from './media';
 import myStore from './myStore';
 import offers from './offers';
+import photos from './photos';
 import products from './products';
 import profile from './profile';
 import repairs from './repairs';
+import sell from './sell';
+import storePicker from './storePicker';
 import stores from './stores';
 import support from './support';
 import wallet from './wallet';
@@ -28,14 +32,18 @@ export default {
   cart,
   chat,
   countries,
+  drafts,
   errors,
   fields,
   media,
   myStore,
   offers,
+  photos,
   products,
   profile,
   repairs,
+  sell,
+  storePicker,
   stores,
   support,
   wallet,

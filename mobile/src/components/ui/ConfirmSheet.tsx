@@ -15,6 +15,8 @@ interface Props {
   /** Names the deed and its amount, never just "OK". */
   confirmLabel: string;
   destructive?: boolean;
+  /** For a deed that stays on the device. */
+  worksOffline?: boolean;
   /** The sheet closes when this succeeds, and shows the `ApiError` if it fails. */
   onConfirm: () => Promise<unknown>;
   onClose: () => void;
@@ -28,6 +30,7 @@ export function ConfirmSheet({
   message,
   confirmLabel,
   destructive,
+  worksOffline,
   onConfirm,
   onClose,
 }: Props): ReactNode {
@@ -40,6 +43,7 @@ export function ConfirmSheet({
         <SubmitButton
           submission={submission}
           label={confirmLabel}
+          worksOffline={worksOffline}
           kind={destructive ? 'danger' : 'primary'}
         />
         <Button kind="outline" label={t('app.cancel')} onPress={onClose} />

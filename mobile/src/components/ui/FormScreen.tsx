@@ -11,22 +11,23 @@ interface SubmitProps {
   submission: Pick<Submission, 'submit' | 'pending' | 'failure'>;
   label: string;
   kind?: ButtonKind;
+  worksOffline?: boolean;
 }
 
 /** Sends a form. It shows why that failed, and is disabled offline, with the reason. */
-export function SubmitButton({ submission, label, kind }: SubmitProps): ReactNode {
-  const isOnline = useOnline();
+export function SubmitButton({ submission, label, kind, worksOffline }: SubmitProps): ReactNode {
+  const canSend = useOnline() || worksOffline;
   return (
     <Stack gap="sm">
-      <ErrorText centered>{isOnline && submission.failure}</ErrorText>
+      <ErrorText centered>{canSend && submission.failure}</ErrorText>
       <Button
         label={label}
         kind={kind}
         busy={submission.pending}
-        disabled={!isOnline}
+        disabled={!canSend}
         onPress={submission.submit}
       />
-      <OfflineReason />
+      {!canSend && <OfflineReason />}
     </Stack>
   );
 }

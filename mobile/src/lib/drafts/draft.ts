@@ -18,6 +18,7 @@ export class Draft<Values extends object = object> {
   readonly photos: PhotoSet;
   /** Counts how often it was emptied or replaced, which a form must follow by starting over. */
   readonly edition = observable(0);
+  readonly hasContent = observable(false);
   private readonly storage: MMKV;
   private key: string;
 
@@ -36,15 +37,11 @@ export class Draft<Values extends object = object> {
         return pick().finally(() => this.storage.remove(pickingKey));
       },
     });
+    this.noteContent();
   }
 
   get values(): Partial<Values> {
     return this.read<Values>('values') ?? {};
-  }
-
-  get isEmpty(): boolean {
-    const isBlank = (value: unknown): boolean => String(value ?? '').trim() === '';
-    return this.photos.tiles.length === 0 && Object.values(this.values).every(isBlank);
   }
 
   saveValues(values: Values): void {
@@ -85,6 +82,12 @@ export class Draft<Values extends object = object> {
 
   private write(part: string, value: unknown): void {
     this.storage.set(this.storageKey(part), JSON.stringify(value));
+    this.noteContent();
+  }
+
+  private noteContent(): void {
+    const entries = [...Object.values(this.values), ...(this.read<SavedPhoto[]>('photos') ?? [])];
+    this.hasContent.set(entries.some((entry) => String(entry ?? '').trim() !== ''));
   }
 }
 

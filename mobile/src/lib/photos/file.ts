@@ -1,6 +1,9 @@
 import { File } from 'expo-file-system';
 import type { FileAnswer, FileRequest, PhotoFile } from './photoFile';
 
+/** Whether a photo can be shown at no cost before it is resized. */
+export const showsOriginals: boolean = true;
+
 /** Posts the file's bytes. On iOS the transfer goes on while the app is in the background. */
 export async function postFile(
   { uri }: PhotoFile,

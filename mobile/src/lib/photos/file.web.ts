@@ -1,5 +1,8 @@
 import type { FileAnswer, FileRequest, PhotoFile } from './photoFile';
 
+// Painting eight full-size photos holds the page up for a third of a second.
+export const showsOriginals: boolean = false;
+
 export function webFile(blob: Blob): PhotoFile {
   return { uri: URL.createObjectURL(blob), blob };
 }

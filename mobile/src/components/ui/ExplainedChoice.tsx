@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+import { haptics } from '../../lib/haptics';
+import { AppText } from './AppText';
+import { FieldFrame } from './FieldFrame';
+import { Row } from './Stack';
+import { Touchable } from './Touchable';
+
+interface Props<Value> {
+  label: string;
+  options: readonly { value: Value; label: string; meaning: string }[];
+  value: Value | '';
+  onChange: (value: Value) => void;
+  error: string | undefined;
+}
+
+/** One choice among a few, each with a line that says what it means. */
+export function ExplainedChoice<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  error,
+}: Props<Value>): ReactNode {
+  return (
+    <FieldFrame label={label} error={error}>
+      <Row wrap role="radiogroup" aria-label={label} style={styles.options}>
+        {options.map((option) => {
+          const chosen = option.value === value;
+          return (
+            <Touchable
+              key={option.value}
+              role="radio"
+              aria-checked={chosen}
+              style={styles.option(chosen)}
+              onPress={() => {
+                haptics.tap();
+                onChange(option.value);
+              }}
+            >
+              <AppText size="small" bold color={chosen ? 'background' : 'text'}>
+                {option.label}
+              </AppText>
+              <AppText size="small" color={chosen ? 'background' : 'muted'}>
+                {option.meaning}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </Row>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create((theme, { fontScale }) => ({
+  options: { alignItems: 'stretch' },
+  option: (chosen: boolean) => ({
+    flexGrow: 1,
+    flexBasis: fontScale > 1.3 ? '100%' : '45%',
+    paddingHorizontal: theme.space.md,
+    paddingVertical: theme.space.sm,
+    borderWidth: 1,
+    borderColor: chosen ? theme.colors.text : theme.colors.border,
+    borderRadius: theme.radius.box,
+    backgroundColor: chosen ? theme.colors.text : 'transparent',
+  }),
+}));
