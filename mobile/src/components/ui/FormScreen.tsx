@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { useOnline } from '../../lib/online';
 import { AppText, ErrorText } from './AppText';
 import { Button, type ButtonKind } from './Button';
@@ -53,15 +54,27 @@ export function FormScreen({
       footer={
         <>
           <SubmitButton submission={submission} label={submitLabel} />
-          {footnote && (
-            <AppText size="small" color="muted" centered>
-              {footnote}
-            </AppText>
-          )}
+          {footnote && <Footnote>{footnote}</Footnote>}
         </>
       }
     >
       {children}
     </Screen>
+  );
+}
+
+/** It gives way to the keyboard, which leaves a small phone little room for the fields. */
+function Footnote({ children }: { children: string }): ReactNode {
+  const [typing, setTyping] = useState(false);
+  useEffect(() => {
+    const shown = Keyboard.addListener('keyboardDidShow', () => setTyping(true));
+    const hidden = Keyboard.addListener('keyboardDidHide', () => setTyping(false));
+    return () => [shown, hidden].forEach((listener) => listener.remove());
+  }, []);
+  if (typing) return null;
+  return (
+    <AppText size="small" color="muted" centered>
+      {children}
+    </AppText>
   );
 }
