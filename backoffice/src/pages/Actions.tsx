@@ -1,0 +1,45 @@
+import { adminRoutes, type AdminActionKind } from '@marketplace/contract/admin';
+import type { ReactNode } from 'react';
+import { useList } from '../api/queries';
+import { euros } from '../ui/format';
+import { Page } from '../ui/Page';
+import { PagedTable } from '../ui/PagedTable';
+import { Moment, PersonLink } from '../ui/Values';
+
+const deeds: Record<AdminActionKind, string> = {
+  verify_store: 'Verified a store',
+  suspend_store: 'Suspended a store',
+  rename_store: 'Renamed a store',
+  adjust_wallet: 'Adjusted a wallet',
+  answer_ticket: 'Answered a ticket',
+  close_ticket: 'Closed a ticket',
+  send_update: 'Sent an update',
+  refund_order: 'Refunded an order',
+  retry_refund: 'Retried a refund',
+  close_order: 'Closed an order',
+  close_repair: 'Closed a repair',
+};
+
+export function Actions(): ReactNode {
+  const actions = useList(adminRoutes.listAdminActions, { query: {} });
+  return (
+    <Page title="Admin actions" lead="Everything done in the back office, newest first.">
+      <PagedTable
+        list={actions}
+        empty="No admin has done anything yet."
+        columns={{
+          When: ({ createdAt }) => <Moment at={createdAt} />,
+          Action: ({ kind, note }) => (
+            <>
+              {deeds[kind]}
+              <small className="typed">{note}</small>
+            </>
+          ),
+          Person: ({ user }) => user && <PersonLink person={user} />,
+          By: ({ admin }) => admin.email,
+          Amount: ({ amountCents }) => amountCents !== null && euros(amountCents),
+        }}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,31 @@
+import type { Contact } from '@marketplace/contract/admin';
+import type { ReactNode } from 'react';
+import { Link } from 'wouter';
+
+const dateAndTime = new Intl.DateTimeFormat('en-GB', { dateStyle: 'medium', timeStyle: 'short' });
+
+export function Moment({ at }: { at: string }): ReactNode {
+  return <time dateTime={at}>{dateAndTime.format(new Date(at))}</time>;
+}
+
+export function PersonLink({ person }: { person: Contact }): ReactNode {
+  return (
+    <>
+      <Link href={`/people/${person.id}`}>{person.email}</Link>
+      <small>{person.displayName}</small>
+    </>
+  );
+}
+
+export function Facts({ facts }: { facts: Record<string, ReactNode> }): ReactNode {
+  return (
+    <dl className="facts">
+      {Object.entries(facts).map(([name, value]) => (
+        <div key={name}>
+          <dt>{name}</dt>
+          <dd>{value}</dd>
+        </div>
+      ))}
+    </dl>
+  );
+}
