@@ -17,8 +17,8 @@ export function chosenId(ifMissing: TextKey): z.ZodUUID {
   return z.uuid(problem(ifMissing));
 }
 
-// PostgreSQL cannot store NUL, and half a surrogate pair is no character.
-const unstorable = /[\0\ud800-\udfff]/u;
+// PostgreSQL cannot store NUL, and half a surrogate pair or a noncharacter is no character.
+const unstorable = /[\0\ud800-\udfff\ufdd0-\ufdef]/u;
 const invisible = /[\s\u200b-\u200f\u2060]/g;
 
 /** Text that a person typed: trimmed, otherwise as typed. An emoji counts as one character. */

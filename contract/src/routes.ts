@@ -3,6 +3,7 @@ import { addressRoutes } from './addresses';
 import { adminRoutes } from './admin';
 import { cartRoutes } from './cart';
 import { categoryRoutes } from './categories';
+import { erasureRoutes } from './erasure';
 import { externalSignInRoutes } from './externalSignIn';
 import { chatRoutes } from './chat';
 import { healthRoutes } from './health';
@@ -23,6 +24,7 @@ export const routes = {
   ...adminRoutes,
   ...cartRoutes,
   ...categoryRoutes,
+  ...erasureRoutes,
   ...externalSignInRoutes,
   ...chatRoutes,
   ...healthRoutes,

@@ -4,11 +4,13 @@ import type { Job } from '../core/jobs';
 import { mailResetLink } from '../modules/accounts/passwordReset';
 import { endExpiredSessions } from '../modules/accounts/sessions';
 import { deliverUpdate } from '../modules/admin/updates';
+import { eraseDeletedAccounts } from '../modules/erasure/erase';
 import { removePhotoFiles, sweepUnattachedPhotos } from '../modules/media/photos';
 
 export const jobs: Job[] = [
   deliverUpdate,
   endExpiredSessions,
+  eraseDeletedAccounts,
   forgetLapsedAttempts,
   forgetOldKeys,
   mailResetLink,

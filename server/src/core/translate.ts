@@ -6,6 +6,7 @@ import nl from '@marketplace/contract/locales/nl';
 import { textFormats } from '@marketplace/contract/textFormats';
 import type { Text } from '@marketplace/contract/texts';
 import { createInstance } from 'i18next';
+import { withStandIns } from './standIns';
 
 const i18n = createInstance();
 await i18n.init({
@@ -23,5 +24,6 @@ for (const [name, format] of Object.entries(textFormats)) {
 
 /** Plain text. Whoever puts it in a page or a header escapes it there. */
 export function translate({ key, params }: Text, language: Language): string {
-  return i18n.t(key, { ...params, lng: language });
+  const sentence = i18n.t(key, { ...params, lng: language });
+  return withStandIns(sentence, (standIn) => i18n.t(standIn, { lng: language }));
 }

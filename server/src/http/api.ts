@@ -4,8 +4,8 @@ import { idempotencyKeyLength } from '@marketplace/contract/limits';
 import { fieldProblems } from '@marketplace/contract/problems';
 import { idempotencyHeader, type Route } from '@marketplace/contract/route';
 import { routes, type RouteName } from '@marketplace/contract/routes';
-import { text } from '@marketplace/contract/texts';
-import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
+import { text, type TextKey } from '@marketplace/contract/texts';
+import type { FastifyInstance, FastifyRequest, FastifySchema, onSendHookHandler } from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import type { Context } from '../core/context';
@@ -13,7 +13,9 @@ import type { Commit, Download, Redirect } from '../core/handlers';
 import { sha256 } from '../core/hash';
 import { onceForKey } from '../core/idempotency';
 import { notFound, Refusal } from '../core/refusal';
+import { withStandIns } from '../core/standIns';
 import { transact } from '../core/transaction';
+import { translate } from '../core/translate';
 import { handlers } from './handlers';
 import { admit, languageOf } from './identify';
 
@@ -61,6 +63,13 @@ export function commitFor(
   return (work) => transact(context, (tx) => onceForKey(tx, keyed, work));
 }
 
+const wordStandIns: onSendHookHandler = (request, _reply, payload, done) => {
+  if (typeof payload !== 'string') return done();
+  const inJson = (key: TextKey): string =>
+    JSON.stringify(translate(text(key), languageOf(request))).slice(1, -1);
+  done(null, withStandIns(payload, inJson));
+};
+
 function addRoute(server: FastifyInstance, context: Context, name: RouteName): void {
   const route: Route = routes[name];
   // `Handlers` has tied each handler to its route's schemas, which Fastify applies below.
@@ -71,6 +80,7 @@ function addRoute(server: FastifyInstance, context: Context, name: RouteName): v
     schema: schemaOf(name, route),
     bodyLimit: route.maxUploadBytes,
     onRequest: (request) => admit(context, request, route.access),
+    onSend: wordStandIns,
     async handler(request, reply) {
       const { caller, params, query, headers } = request;
       // One IPv6 customer has a whole network of addresses, and gets one allowance.

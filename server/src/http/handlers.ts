@@ -7,6 +7,7 @@ import { adminHandlers } from '../modules/admin/routes';
 import { catalogueHandlers } from '../modules/catalogue/routes';
 import { categoryHandlers } from '../modules/categories/routes';
 import { chatHandlers } from '../modules/chat/routes';
+import { erasureHandlers } from '../modules/erasure/routes';
 import { mediaHandlers } from '../modules/media/routes';
 import { notificationHandlers } from '../modules/notifications/routes';
 import { offerHandlers } from '../modules/offers/routes';
@@ -21,6 +22,7 @@ export const handlers: Handlers<typeof routes> = {
   ...adminHandlers,
   ...catalogueHandlers,
   ...categoryHandlers,
+  ...erasureHandlers,
   ...externalSignInHandlers,
   ...chatHandlers,
   ...mediaHandlers,

@@ -22,5 +22,25 @@ export default {
       'Zu dieser E-Mail-Adresse gibt es schon ein Konto mit Passwort. Melden Sie sich mit diesem Passwort an.',
     emailHeld:
       'Diese E-Mail-Adresse gehört zu einem anderen externen Konto. Melden Sie sich mit dem zuerst verwendeten an.',
+    continueWith: 'Weiter mit {{name}}',
+  },
+  newPassword: 'Neues Passwort',
+  passwordChanged: 'Passwort geändert',
+  forgot: {
+    title: 'Passwort vergessen?',
+    hint: 'Wir senden Ihnen per E-Mail einen Link, mit dem Sie ein neues wählen.',
+    send: 'Link senden',
+    sent: 'Sehen Sie in Ihr Postfach',
+    sentHint:
+      'Wenn es zu {{email}} ein Konto gibt, ist ein Link unterwegs. Er gilt {{minutes}} Minuten. Prüfen Sie auch den Spam-Ordner.',
+    again: 'Nichts erhalten? Erneut versuchen',
+  },
+  reset: {
+    title: 'Passwort zurücksetzen',
+    save: 'Passwort speichern',
+    footnote: 'Sie werden auf allen Geräten abgemeldet.',
+    doneHint: 'Melden Sie sich mit dem neuen an, hier oder in der App.',
+    dead: 'Dieser Link gilt nicht mehr',
+    askAgain: 'Neuen Link anfordern',
   },
 } satisfies Texts['accounts'];

@@ -18,5 +18,25 @@ export default {
     usePassword: 'This email already has an account with a password. Sign in with that password.',
     emailHeld:
       'This email belongs to another outside account. Sign in with the one that you used first.',
+    continueWith: 'Continue with {{name}}',
+  },
+  newPassword: 'New password',
+  passwordChanged: 'Password changed',
+  forgot: {
+    title: 'Forgot password?',
+    hint: 'We’ll email you a link to choose a new one.',
+    send: 'Send link',
+    sent: 'Check your email',
+    sentHint:
+      'If {{email}} has an account, a link is on its way. It works for {{minutes}} minutes. Look in your spam folder too.',
+    again: 'Nothing came? Try again',
+  },
+  reset: {
+    title: 'Reset password',
+    save: 'Save password',
+    footnote: 'This signs you out on every device.',
+    doneHint: 'Sign in with the new one, here or in the app.',
+    dead: 'This link no longer works',
+    askAgain: 'Get a new link',
   },
 };

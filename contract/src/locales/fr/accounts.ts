@@ -21,5 +21,25 @@ export default {
       'Un compte avec mot de passe existe déjà pour cet e-mail. Connectez-vous avec ce mot de passe.',
     emailHeld:
       'Cet e-mail appartient à un autre compte externe. Connectez-vous avec celui que vous avez utilisé en premier.',
+    continueWith: 'Continuer avec {{name}}',
+  },
+  newPassword: 'Nouveau mot de passe',
+  passwordChanged: 'Mot de passe modifié',
+  forgot: {
+    title: 'Mot de passe oublié ?',
+    hint: 'Nous vous envoyons par e-mail un lien pour en choisir un nouveau.',
+    send: 'Envoyer le lien',
+    sent: 'Consultez vos e-mails',
+    sentHint:
+      'Si un compte existe pour {{email}}, un lien est en route. Il est valable {{minutes}} minutes. Pensez à vérifier vos courriers indésirables.',
+    again: 'Rien reçu ? Réessayer',
+  },
+  reset: {
+    title: 'Nouveau mot de passe',
+    save: 'Enregistrer le mot de passe',
+    footnote: 'Tous vos appareils seront déconnectés.',
+    doneHint: 'Connectez-vous avec le nouveau, ici ou dans l’application.',
+    dead: 'Ce lien ne fonctionne plus',
+    askAgain: 'Recevoir un nouveau lien',
   },
 } satisfies Texts['accounts'];

@@ -8,6 +8,7 @@ import cart from './cart';
 import chat from './chat';
 import countries from './countries';
 import drafts from './drafts';
+import erasure from './erasure';
 import errors from './errors';
 import fields from './fields';
 import media from './media';
@@ -18,6 +19,7 @@ import products from './products';
 import profile from './profile';
 import repairs from './repairs';
 import sell from './sell';
+import settings from './settings';
 import storePicker from './storePicker';
 import stores from './stores';
 import support from './support';
@@ -33,6 +35,7 @@ export default {
   chat,
   countries,
   drafts,
+  erasure,
   errors,
   fields,
   media,
@@ -43,6 +46,7 @@ export default {
   profile,
   repairs,
   sell,
+  settings,
   storePicker,
   stores,
   support,

@@ -21,5 +21,25 @@ export default {
       'Bij dit e-mailadres hoort al een account met een wachtwoord. Log in met dat wachtwoord.',
     emailHeld:
       'Dit e-mailadres hoort bij een ander extern account. Log in met het account dat je eerst gebruikte.',
+    continueWith: 'Doorgaan met {{name}}',
+  },
+  newPassword: 'Nieuw wachtwoord',
+  passwordChanged: 'Wachtwoord gewijzigd',
+  forgot: {
+    title: 'Wachtwoord vergeten?',
+    hint: 'We mailen je een link waarmee je een nieuw wachtwoord kiest.',
+    send: 'Link versturen',
+    sent: 'Kijk in je mailbox',
+    sentHint:
+      'Als er een account is voor {{email}}, is er een link onderweg. Die is {{minutes}} minuten geldig. Kijk ook in je spammap.',
+    again: 'Niets ontvangen? Probeer opnieuw',
+  },
+  reset: {
+    title: 'Wachtwoord herstellen',
+    save: 'Wachtwoord opslaan',
+    footnote: 'Je wordt op al je apparaten uitgelogd.',
+    doneHint: 'Log in met je nieuwe wachtwoord, hier of in de app.',
+    dead: 'Deze link werkt niet meer',
+    askAgain: 'Nieuwe link aanvragen',
   },
 } satisfies Texts['accounts'];

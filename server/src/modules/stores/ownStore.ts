@@ -7,6 +7,7 @@ import { conflict, found, type Refusal } from '../../core/refusal';
 import type { Transaction } from '../../core/transaction';
 import { stores } from '../../db/schema/stores';
 import { isUniqueViolation } from '../../db/statements';
+import { holdAccount } from '../accounts/users';
 import { attachPhotos, detachPhotos } from '../media/links';
 import { storeColumns } from './directory';
 import { namingOf } from './stores';
@@ -45,6 +46,7 @@ export async function createStore(
   ownerId: string,
   details: StoreDetails,
 ): Promise<OwnStore> {
+  await holdAccount(tx, ownerId);
   const streetAddress = details.streetAddress || null;
   const [store] = await tx.db
     .insert(stores)

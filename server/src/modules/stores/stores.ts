@@ -6,6 +6,7 @@ import { eq } from 'drizzle-orm';
 import { conflict, invalid } from '../../core/refusal';
 import type { Transaction } from '../../core/transaction';
 import { stores } from '../../db/schema/stores';
+import { holdAccount } from '../accounts/users';
 
 export const storeSummaryColumns = {
   id: stores.id,
@@ -26,13 +27,14 @@ export function namingOf(store: { name: string; city: string }): {
 
 /** The store that an offer or a repair is addressed to, if this person may send it one. */
 export async function requireRecipientStore(
-  { db }: Transaction,
+  tx: Transaction,
   storeId: string,
   service: StoreService,
   senderId: string,
 ): Promise<typeof stores.$inferSelect> {
+  await holdAccount(tx, senderId);
   // The lock makes a suspension or a deletion wait for the new record, so that it sees it.
-  const [store] = await db.select().from(stores).where(eq(stores.id, storeId)).for('share');
+  const [store] = await tx.db.select().from(stores).where(eq(stores.id, storeId)).for('share');
   if (!store) throw invalid('storeId', text('stores.choose'));
   if (store.ownerId === senderId) throw invalid('storeId', text('stores.ownStore'));
   if (!storeTakes(service, store)) throw conflict(text(`stores.notTaking.${service}`), 'storeId');
