@@ -17,6 +17,8 @@ const timeoutMs = 20_000;
 export type CallInput<R extends Route> = RouteInput<R> & {
   idempotencyKey?: string;
   signal?: AbortSignal;
+  /** The call itself ends the session, which the socket may learn before the answer comes. */
+  endsSession?: boolean;
 };
 
 export interface Outgoing {
@@ -55,7 +57,7 @@ export async function call<R extends Route>(
 ): Promise<RouteOutput<R>> {
   if (route.method !== 'GET' && !online.get()) throw ApiError.of('app.needsConnection');
 
-  const { idempotencyKey, signal, body, ...address } = input as CallInput<Route> & {
+  const { idempotencyKey, signal, endsSession, body, ...address } = input as CallInput<Route> & {
     body?: unknown;
   };
   const caller = session.get();
@@ -75,7 +77,8 @@ export async function call<R extends Route>(
   });
 
   // A late answer must neither reach the next person's screens nor end their session.
-  if (session.get() !== caller) throw ApiError.of('errors.signedOut', 401);
+  const endedAsAsked = endsSession && session.get() === null;
+  if (session.get() !== caller && !endedAsAsked) throw ApiError.of('errors.signedOut', 401);
   if (status === 401) endSession();
 
   const answer = parseAnswer(text);

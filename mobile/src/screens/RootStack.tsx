@@ -1,9 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { SheetHost } from '../components/ui/Sheet';
 import { useIsSignedIn, useIsSignedOut } from '../lib/session';
-import { authScreens } from './auth/screens';
+import { authScreens, passwordResetScreens } from './auth/screens';
 import { NotFoundScreen } from './NotFoundScreen';
 import { titled } from './options';
+import { settingsScreens } from './settings/screens';
 import { Tabs } from './Tabs';
 import { TopBar } from './TopBar';
 import { walletScreens } from './wallet/screens';
@@ -24,11 +25,13 @@ export const RootStack = createNativeStackNavigator({
       if: useIsSignedIn,
       screens: {
         Tabs: { screen: Tabs, options: { headerShown: false } },
+        ...settingsScreens,
         ...walletScreens,
         NotFound: { screen: NotFoundScreen, linking: '*', options: titled('app.name') },
       },
     },
     SignedOut: { if: useIsSignedOut, screens: authScreens },
+    Anyone: { screens: passwordResetScreens },
   },
 });
 

@@ -1,8 +1,10 @@
 import { signInForm } from '@marketplace/contract/accounts';
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useRef, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 import { useSignIn } from '../../api/account';
+import { useSignInMethods } from '../../api/signInMethods';
+import { ProviderSignIn } from '../../components/auth/ProviderSignIn';
 import { Welcome } from '../../components/auth/Welcome';
 import { Button } from '../../components/ui/Button';
 import { SubmitButton } from '../../components/ui/FormScreen';
@@ -12,10 +14,13 @@ import { TextField } from '../../components/ui/TextField';
 import { bind, useSchemaForm } from '../../components/ui/useSchemaForm';
 import { useLocale } from '../../lib/i18n';
 
-export function SignInScreen(): ReactNode {
+type Props = StaticScreenProps<{ answer?: string } | undefined>;
+
+export function SignInScreen({ route }: Props): ReactNode {
   const { t } = useLocale();
   const navigation = useNavigation();
   const password = useRef<TextInput>(null);
+  const methods = useSignInMethods();
   const signIn = useSignIn();
   const { form, submission } = useSchemaForm({
     schema: signInForm,
@@ -44,6 +49,14 @@ export function SignInScreen(): ReactNode {
       </form.Field>
       <Stack gap="sm">
         <SubmitButton submission={submission} label={t('auth.signIn')} />
+        <ProviderSignIn answer={route.params?.answer} />
+        {methods?.passwordReset && (
+          <Button
+            kind="link"
+            label={t('accounts.forgot.title')}
+            onPress={() => navigation.navigate('ForgotPassword')}
+          />
+        )}
         <Button
           kind="link"
           label={t('auth.toSignUp')}

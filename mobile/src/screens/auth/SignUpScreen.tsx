@@ -3,6 +3,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useRef, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 import { useSignUp } from '../../api/account';
+import { ProviderSignIn } from '../../components/auth/ProviderSignIn';
 import { Button } from '../../components/ui/Button';
 import { SubmitButton } from '../../components/ui/FormScreen';
 import { Screen } from '../../components/ui/Screen';
@@ -61,6 +62,7 @@ export function SignUpScreen(): ReactNode {
       </form.Field>
       <Stack gap="sm">
         <SubmitButton submission={submission} label={t('auth.createAccount')} />
+        <ProviderSignIn />
         <Button
           kind="link"
           label={t('auth.toSignIn')}

@@ -20,6 +20,11 @@ export default function ProfileScreen(): ReactNode {
           label={t('wallet.title')}
           onPress={() => navigate('Wallet')}
         />
+        <ProfileLink
+          icon="settings-outline"
+          label={t('settings.title')}
+          onPress={() => navigate('Settings')}
+        />
       </ProfileLinks>
       <Button kind="link" label={t('profile.signOut')} onPress={signOut} />
     </Screen>
