@@ -1,6 +1,8 @@
-import { expect } from 'vitest';
+import { SMTPServer } from 'smtp-server';
+import { expect, onTestFinished } from 'vitest';
 import { apiAt } from '../e2e/support/api';
 import { People, sendOffer, uploadPhoto } from '../e2e/support/people';
+import { freePort } from '../scripts/support/ports.js';
 import { bucketSettings } from './support/installation';
 import { relayTo } from './support/relay';
 import { openSocket } from '../server/test/support/socket';
@@ -47,4 +49,31 @@ test('without the photo store, photos fail clearly and leave nothing', async ({ 
   await bucket.restore();
   expect(await read()).toEqual(bytes);
   await uploadPhoto(person);
+});
+
+test('mail waits for the mail server, and then goes once', async ({ installation }) => {
+  const port = await freePort();
+  const mail = { SMTP_URL: `smtp://127.0.0.1:${port}`, MAIL_FROM: 'shop@example.com' };
+  const { url } = await installation.start(mail);
+  const { email } = await new People(url).shopper();
+  await apiAt(url).requestPasswordReset({ body: { email } });
+  const jobs = () =>
+    installation.query(`select state::text from pgboss.job where name = 'mail-reset-link'`);
+  await expect.poll(jobs).toEqual([{ state: 'retry' }]);
+
+  const recipients: string[] = [];
+  const mailServer = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    onData(message, { envelope }, done) {
+      recipients.push(...envelope.rcptTo.map(({ address }) => address));
+      message.on('end', done).resume();
+    },
+  });
+  mailServer.listen(port, '127.0.0.1');
+  onTestFinished(() => mailServer.close());
+  await installation.query('update pgboss.job set start_after = now()');
+
+  await expect.poll(jobs).toEqual([{ state: 'completed' }]);
+  expect(recipients).toEqual([email]);
 });

@@ -36,7 +36,9 @@ export function readSample(origin: string, accounts: Account[]) {
             .digest('hex'),
         );
       }
-      return { user, offers, photoHashes, wallet: await api.listWalletTransactions() };
+      const [conversation] = (await api.listConversations()).items;
+      const messages = await api.listMessages({ params: { id: conversation!.id } });
+      return { user, offers, photoHashes, messages, wallet: await api.listWalletTransactions() };
     }),
   );
 }

@@ -1,3 +1,4 @@
+import { chat } from './chat';
 import { sellOffers } from './offers';
 
-export const activities = [sellOffers];
+export const activities = [sellOffers, chat];

@@ -65,7 +65,9 @@ function* malformed(route: Route, sound: Request): Generator<Request> {
   if (route.method === 'GET') return;
 
   for (const body of badBodies) yield { ...sound, body: Buffer.from(body, 'latin1') };
-  const names = Object.keys((route.body && jsonSchemaOf(route.body).properties) ?? {});
+  const names = route.body
+    ? Object.keys({ ...jsonSchemaOf(route.body).properties, ...(sound.body as object) })
+    : [];
   for (const name of names) {
     for (const value of badValues)
       yield { ...sound, body: { ...(sound.body as object), [name]: value } };
@@ -103,7 +105,7 @@ test.each(everyRoute)('%s never fails on a malformed request', async (_, route) 
 function* malformedFrames(world: World): Generator<string | Buffer> {
   yield* badBodies.map((body) => Buffer.from(body, 'latin1'));
   for (const schema of clientFrame.options.map(jsonSchemaOf)) {
-    const sound = sampleOf(schema, world.fields) as object;
+    const sound = sampleOf(schema, world.fieldsFor()) as object;
     for (const name of Object.keys(schema.properties ?? {})) {
       for (const value of badValues) yield JSON.stringify({ ...sound, [name]: value });
     }
@@ -114,20 +116,27 @@ function* malformedFrames(world: World): Generator<string | Buffer> {
 test('a malformed frame is refused, or closes only its own socket', async () => {
   const world = await buildWorld(server);
   const earlierErrors = loggedErrors.length;
-  const open = async () => (await openSocket(server, world.parties[0]!)).socket;
-  const bystander = await open();
+  const bystander = await openSocket(server, world.parties[1]!);
+  // Frames are answered in order, so the refusal of this one shows that the one before is done.
+  const last = { type: 'message.send', conversationId: nilId, key: 'last' } as const;
 
   for (const frame of malformedFrames(world)) {
-    const socket = await open();
-    const outcome = new Promise<string | number>((resolve) => {
-      socket.on('close', resolve).on('message', (data) => resolve(data.toString()));
-    });
+    const { socket, frames, closed, send } = await openSocket(server, world.parties[0]!);
+    const answered = new Promise((resolve) =>
+      socket.on(
+        'message',
+        (data) => data.toString().includes('"key":"last"') && resolve('answered'),
+      ),
+    );
     socket.send(frame);
-    expect(String(await outcome), frame.toString().slice(0, 200)).toMatch(/^(100[89]$|\{)/);
+    send(last);
+    const shown = frame.toString().slice(0, 200);
+    expect(['answered', 1008, 1009], shown).toContain(await Promise.race([answered, closed]));
+    expect(JSON.stringify(frames), shown).not.toContain('errors.internal');
     socket.terminate();
   }
 
   expect(loggedErrors.slice(earlierErrors)).toEqual([]);
-  expect(bystander.readyState).toBe(bystander.OPEN);
-  bystander.terminate();
+  bystander.send({ type: 'ping' });
+  await bystander.receives({ type: 'pong' });
 });

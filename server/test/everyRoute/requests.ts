@@ -33,7 +33,7 @@ export function sampleOf(schema: Schema, known: Values): unknown {
     case 'object':
       return Object.fromEntries(
         Object.entries(schema.properties ?? {})
-          .filter(([name]) => schema.required?.includes(name))
+          .filter(([name]) => known[name] !== undefined || schema.required?.includes(name))
           .map(([name, field]) => [name, known[name] ?? sampleOf(field as Schema, known)]),
       );
     case 'array':
@@ -57,13 +57,15 @@ export function soundRequest(route: Route, world: World): Request {
       return [name, id];
     }),
   );
-  const sound = (schema?: z.ZodType) => {
-    const value = schema && sampleOf(jsonSchemaOf(schema), world.fields);
+  const sound = (schema?: z.ZodType, known: Values = {}) => {
+    const value = schema && sampleOf(jsonSchemaOf(schema), known);
     const { error } = schema?.safeParse(value) ?? {};
     if (error) throw new Error(`Add a field for ${route.path} to world.ts: ${error.message}`);
     return value;
   };
-  const body = route.maxUploadBytes ? world.photoBytes : sound(route.body);
+  const body = route.maxUploadBytes
+    ? world.photoBytes
+    : sound(route.body, world.fieldsFor(route.path));
   return { params, query: (sound(route.query) ?? {}) as Values, body };
 }
 

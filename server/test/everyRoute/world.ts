@@ -1,4 +1,4 @@
-import { sendOffer } from '../support/offers';
+import { firstCategoryId, sendOffer } from '../support/offers';
 import { signUp, signUpAdmin, signUpOwner } from '../support/people';
 import { plainImage } from '../support/photos';
 import { addProduct } from '../support/products';
@@ -12,13 +12,41 @@ export async function buildWorld(server: TestServer) {
   const offer = await sendOffer(shopper, owner.storeId, { title: secret });
   const product = await addProduct(owner);
   const ticket = await shopper.call('openTicket', { body: { subject: secret, body: secret } });
+  const address = await shopper.call('addAddress', {
+    body: {
+      name: secret,
+      line1: 'Damrak 1',
+      postalCode: '1012 AB',
+      city: 'Amsterdam',
+      country: 'NL',
+    },
+  });
+  const repair = await shopper.call('requestRepair', {
+    body: {
+      storeId: owner.storeId,
+      categoryId: await firstCategoryId(shopper, 'repair'),
+      brand: secret,
+      model: secret,
+      issue: secret,
+      serviceType: 'visit_shop',
+      imageKeys: offer.imageKeys,
+    },
+  });
+  const aboutOffer = { contextType: 'offer', contextId: offer.id } as const;
+  const conversation = await shopper.call('openConversation', { body: aboutOffer });
+  await owner.call('sendMessage', { params: { id: conversation.id }, body: { text: secret } });
+  const [notification] = (await shopper.call('listNotifications')).items;
 
   /** By the name that stands before an id in a path. */
   const records: Record<string, string | undefined> = {
+    addresses: address.id,
     cart: product.id,
+    conversations: conversation.id,
     media: offer.imageKeys[0],
+    notifications: notification!.id,
     offers: offer.id,
     products: product.id,
+    repairs: repair.id,
     stores: owner.storeId,
     tickets: ticket.id,
     users: shopper.id,
@@ -26,12 +54,21 @@ export async function buildWorld(server: TestServer) {
   };
   /** Fields of a request for which not just any value will do. */
   const fields = {
+    ...aboutOffer,
     answer: 'c3RhdGU9eA',
-    categoryId: offer.categoryId,
+    conversationId: conversation.id,
     email: 'someone@example.com',
     amountCents: 100,
     imageKeys: offer.imageKeys,
+    postalCode: address.postalCode,
     storeId: owner.storeId,
+    text: 'Hello',
+    token: 'token',
+  };
+  const categoryIds: Record<string, string> = {
+    '/offers': offer.categoryId,
+    '/products': product.categoryId,
+    '/repairs': repair.categoryId,
   };
 
   return {
@@ -39,9 +76,9 @@ export async function buildWorld(server: TestServer) {
     parties: [shopper, owner],
     admin: await signUpAdmin(server),
     records,
-    fields,
+    fieldsFor: (path = '') => ({ ...fields, categoryId: categoryIds[path] }),
     photoBytes: await plainImage().jpeg().toBuffer(),
-    secrets: [secret, offer.id, shopper.email],
+    secrets: [secret, shopper.email, offer.id, ...offer.imageKeys, repair.id, conversation.id],
   };
 }
 export type World = Awaited<ReturnType<typeof buildWorld>>;
