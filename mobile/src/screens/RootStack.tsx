@@ -5,6 +5,8 @@ import { authScreens, passwordResetScreens } from './auth/screens';
 import { NotFoundScreen } from './NotFoundScreen';
 import { titled } from './options';
 import { settingsScreens } from './settings/screens';
+import { storeDetailsScreens } from './storeDetails/screens';
+import { supportScreens } from './support/screens';
 import { Tabs } from './Tabs';
 import { TopBar } from './TopBar';
 import { walletScreens } from './wallet/screens';
@@ -26,6 +28,8 @@ export const RootStack = createNativeStackNavigator({
       screens: {
         Tabs: { screen: Tabs, options: { headerShown: false } },
         ...settingsScreens,
+        ...storeDetailsScreens,
+        ...supportScreens,
         ...walletScreens,
         NotFound: { screen: NotFoundScreen, linking: '*', options: titled('app.name') },
       },

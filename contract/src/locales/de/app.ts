@@ -23,4 +23,10 @@ export default {
     hint: 'Der Link ist falsch oder gehört zu einem anderen Konto.',
     leave: 'Zur Startseite',
   },
+  choose: 'Auswählen',
+  leave: {
+    question: 'Ohne Speichern verlassen?',
+    warning: 'Ihre Änderungen gehen verloren.',
+    confirm: 'Änderungen verwerfen',
+  },
 } satisfies Texts['app'];

@@ -8,4 +8,22 @@ export default {
     answered: 'Der Support hat geantwortet: {{subject}}',
     closed: 'Der Support hat Ihre Anfrage geschlossen: {{subject}}',
   },
+  title: 'Support',
+  write: 'An den Support schreiben',
+  empty: 'Wie können wir helfen?',
+  emptyHint:
+    'Schreiben Sie uns zu einem Angebot, einer Bestellung oder Ihrem Konto. Unsere Antworten erscheinen hier.',
+  subject: 'Betreff',
+  message: 'Nachricht',
+  messageHint:
+    'Der Support sieht Ihre Angebote und Chats nicht. Nennen Sie daher das Geschäft und was passiert ist.',
+  send: 'Senden',
+  reply: 'Ihre Antwort',
+  replySent: 'Ihre Antwort ist gesendet.',
+  you: 'Sie',
+  status: {
+    open: 'Wartet auf Antwort',
+    answered: 'Beantwortet',
+    closed: 'Geschlossen',
+  },
 } satisfies Texts['support'];

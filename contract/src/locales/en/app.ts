@@ -20,4 +20,10 @@ export default {
     hint: 'The link is wrong, or it belongs to another account.',
     leave: 'Go to the start',
   },
+  choose: 'Choose',
+  leave: {
+    question: 'Leave without saving?',
+    warning: 'What you changed here will be lost.',
+    confirm: 'Discard changes',
+  },
 };

@@ -22,4 +22,10 @@ export default {
     hint: 'Le lien est incorrect ou appartient à un autre compte.',
     leave: 'Aller à l’accueil',
   },
+  choose: 'Choisir',
+  leave: {
+    question: 'Quitter sans enregistrer ?',
+    warning: 'Vos modifications seront perdues.',
+    confirm: 'Abandonner les modifications',
+  },
 } satisfies Texts['app'];

@@ -8,4 +8,22 @@ export default {
     answered: 'L’assistance a répondu : {{subject}}',
     closed: 'L’assistance a clôturé votre demande : {{subject}}',
   },
+  title: 'Assistance',
+  write: 'Écrire à l’assistance',
+  empty: 'Comment pouvons-nous vous aider ?',
+  emptyHint:
+    'Écrivez-nous au sujet d’une offre, d’une commande ou de votre compte. Nos réponses s’affichent ici.',
+  subject: 'Objet',
+  message: 'Message',
+  messageHint:
+    'L’assistance ne voit ni vos offres ni vos discussions : indiquez la boutique et ce qui s’est passé.',
+  send: 'Envoyer',
+  reply: 'Votre réponse',
+  replySent: 'Votre réponse est envoyée.',
+  you: 'Vous',
+  status: {
+    open: 'En attente de réponse',
+    answered: 'Réponse reçue',
+    closed: 'Clôturée',
+  },
 } satisfies Texts['support'];

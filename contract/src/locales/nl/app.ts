@@ -22,4 +22,10 @@ export default {
     hint: 'De link klopt niet of hoort bij een ander account.',
     leave: 'Naar het begin',
   },
+  choose: 'Kiezen',
+  leave: {
+    question: 'Weggaan zonder op te slaan?',
+    warning: 'Je wijzigingen gaan verloren.',
+    confirm: 'Wijzigingen weggooien',
+  },
 } satisfies Texts['app'];

@@ -7,4 +7,22 @@ export default {
     answered: 'Support heeft geantwoord: {{subject}}',
     closed: 'Support heeft je vraag gesloten: {{subject}}',
   },
+  title: 'Support',
+  write: 'Support een bericht sturen',
+  empty: 'Waarmee kunnen we helpen?',
+  emptyHint:
+    'Schrijf ons over een aanbod, een bestelling of je account. Onze antwoorden verschijnen hier.',
+  subject: 'Onderwerp',
+  message: 'Bericht',
+  messageHint:
+    'Support ziet je aanbiedingen en chats niet. Noem dus de winkel en vertel wat er is gebeurd.',
+  send: 'Versturen',
+  reply: 'Je antwoord',
+  replySent: 'Je antwoord is verstuurd.',
+  you: 'Jij',
+  status: {
+    open: 'Wacht op antwoord',
+    answered: 'Beantwoord',
+    closed: 'Gesloten',
+  },
 } satisfies Texts['support'];

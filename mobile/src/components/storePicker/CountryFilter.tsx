@@ -1,8 +1,8 @@
-import { countries, type Country } from '@marketplace/contract/countries';
+import type { Country } from '@marketplace/contract/countries';
 import { useState, type ReactNode } from 'react';
-import { deviceCountry } from '../../lib/deviceCountry';
 import { useLocale } from '../../lib/i18n';
-import { Chip, ChipGroup, type ChipOption } from '../ui/Chips';
+import { Chip, ChipGroup } from '../ui/Chips';
+import { countryOptions } from '../ui/CountryField';
 import { Row, Stack } from '../ui/Stack';
 
 interface Props {
@@ -12,20 +12,9 @@ interface Props {
 
 /** A chip that opens the countries beneath it, the device's own first. */
 export function CountryFilter({ value, onChange }: Props): ReactNode {
-  const { t, language } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const [open, setOpen] = useState(false);
-
-  function options(): ChipOption<Country | 'all'>[] {
-    const home = deviceCountry();
-    const named = countries
-      .map((country) => ({ value: country, label: t(`countries.${country}`) }))
-      .sort(
-        (a, b) =>
-          Number(b.value === home) - Number(a.value === home) ||
-          a.label.localeCompare(b.label, language),
-      );
-    return [{ value: 'all', label: t('storePicker.allCountries') }, ...named];
-  }
 
   return (
     <Stack gap="sm">
@@ -39,9 +28,12 @@ export function CountryFilter({ value, onChange }: Props): ReactNode {
         />
       </Row>
       {open && (
-        <ChipGroup
+        <ChipGroup<Country | 'all'>
           label={t('storePicker.country')}
-          options={options()}
+          options={[
+            { value: 'all', label: t('storePicker.allCountries') },
+            ...countryOptions(locale),
+          ]}
           value={value ?? 'all'}
           onChange={(choice) => {
             onChange(choice === 'all' ? undefined : choice);

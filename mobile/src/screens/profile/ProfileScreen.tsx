@@ -25,6 +25,11 @@ export default function ProfileScreen(): ReactNode {
           label={t('settings.title')}
           onPress={() => navigate('Settings')}
         />
+        <ProfileLink
+          icon="help-buoy-outline"
+          label={t('support.title')}
+          onPress={() => navigate('Support')}
+        />
       </ProfileLinks>
       <Button kind="link" label={t('profile.signOut')} onPress={signOut} />
     </Screen>

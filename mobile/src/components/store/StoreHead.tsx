@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+import { useOwnStore } from '../../api/ownStore';
+import { useLocale } from '../../lib/i18n';
+import { AppText, Heading } from '../ui/AppText';
+import { Avatar } from '../ui/Avatar';
+import { VerifiedBadge } from '../ui/Badge';
+import { Button, IconButton } from '../ui/Button';
+import { Row, Stack } from '../ui/Stack';
+
+/** The owner's store, the way to its details, and why it cannot trade if it cannot. */
+export function StoreHead(): ReactNode {
+  const { t } = useLocale();
+  const { navigate } = useNavigation();
+  const { data: store } = useOwnStore();
+  if (!store) return <Row style={styles.reserved} />;
+
+  const { name, logoKey, status } = store;
+  return (
+    <Stack gap="sm">
+      <Row gap="md">
+        <Avatar name={name} logoKey={logoKey} />
+        <Row fill gap="xs">
+          <Heading numberOfLines={1}>{name}</Heading>
+          {status === 'verified' && <VerifiedBadge />}
+        </Row>
+        <IconButton
+          icon="create-outline"
+          label={t('myStore.edit')}
+          onPress={() => navigate('StoreDetails')}
+        />
+      </Row>
+      {status !== 'verified' && (
+        <Stack gap="xs" role="status" style={styles.notice}>
+          <AppText bold color={status === 'suspended' ? 'danger' : 'text'}>
+            {t(`myStore.${status}`)}
+          </AppText>
+          <AppText size="small">{t(`myStore.${status}Hint`)}</AppText>
+          {status === 'suspended' && (
+            <Button
+              kind="outline"
+              label={t('support.write')}
+              onPress={() => navigate('NewTicket', { subject: t('myStore.suspended') })}
+            />
+          )}
+        </Stack>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  reserved: { height: theme.size.target },
+  notice: {
+    padding: theme.space.md,
+    borderRadius: theme.radius.box,
+    backgroundColor: theme.colors.surface,
+  },
+}));
