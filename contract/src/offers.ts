@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { cents, chosenId, cursor, id, idParams, note, page, timestamp, typedText } from './fields';
 import { timeline } from './flow';
-import { descriptionLength, titleLength } from './limits';
+import { descriptionLength, priceCentsRange, titleLength } from './limits';
 import { imageKeys, photo } from './media';
 import {
   offerMoves,
@@ -34,6 +34,16 @@ export const counterOffer = z.object({ priceCents: cents(), note });
 
 export function counterProblem(priceCents: number, askingPriceCents: number): Text | undefined {
   return priceCents === askingPriceCents ? text('offers.counterEqualsAsking') : undefined;
+}
+
+/** The counters that a store can pick with one tap, as far as the price limits allow them. */
+export function quickCounters(askingPriceCents: number): { percent: number; priceCents: number }[] {
+  return [10, 20, 30]
+    .map((percent) => ({
+      percent,
+      priceCents: Math.round((askingPriceCents * (100 - percent)) / 100),
+    }))
+    .filter(({ priceCents }) => priceCents >= priceCentsRange.min);
 }
 
 export const settlementForm = z

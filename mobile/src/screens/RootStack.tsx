@@ -3,10 +3,12 @@ import { SheetHost } from '../components/ui/Sheet';
 import { useIsSignedIn, useIsSignedOut } from '../lib/session';
 import { authScreens, passwordResetScreens } from './auth/screens';
 import { NotFoundScreen } from './NotFoundScreen';
+import { offerScreens } from './offers/screens';
 import { titled } from './options';
 import { settingsScreens } from './settings/screens';
 import { storeDetailsScreens } from './storeDetails/screens';
 import { supportScreens } from './support/screens';
+import { storeScreens } from './store/screens';
 import { Tabs } from './Tabs';
 import { TopBar } from './TopBar';
 import { walletScreens } from './wallet/screens';
@@ -27,7 +29,9 @@ export const RootStack = createNativeStackNavigator({
       if: useIsSignedIn,
       screens: {
         Tabs: { screen: Tabs, options: { headerShown: false } },
+        ...offerScreens,
         ...settingsScreens,
+        ...storeScreens,
         ...storeDetailsScreens,
         ...supportScreens,
         ...walletScreens,

@@ -21,4 +21,148 @@ export default {
     settle_in_person: 'Laut Geschäft haben Sie {{price, euros}} für {{title}} erhalten',
     settle_called_off: 'Abgesagt: {{title}}',
   },
+  title: 'Angebot',
+  tab: 'Angebote',
+  mine: 'Meine Angebote',
+  empty: 'Noch keine Angebote',
+  emptyHint: 'Machen Sie ein paar Fotos, nennen Sie einen Preis und wählen Sie ein Geschäft.',
+  sellSomething: 'Etwas verkaufen',
+  show: 'Angezeigte Angebote',
+  inboxEmpty: 'Hier ist nichts',
+  stage: {
+    needs_reply: 'Zu beantworten',
+    waiting: 'Wartend',
+    to_settle: 'Abzuwickeln',
+    done: 'Erledigt',
+  },
+  stageHint: {
+    needs_reply: 'Neue Angebote erscheinen hier, sobald sie eintreffen.',
+    waiting: 'Hier warten Ihre Gegenangebote auf Antwort.',
+    to_settle: 'Angenommene Angebote bleiben hier, bis Sie bezahlt haben.',
+    done: 'Beendete Angebote werden hier aufbewahrt.',
+  },
+  condition: {
+    new: 'Neu',
+    like_new: 'Wie neu',
+    used: 'Gebraucht',
+    for_parts: 'Für Ersatzteile',
+  },
+  situation: {
+    submitted: 'Eingereicht',
+    countered: 'Gegenangebot',
+    accepted: 'Angenommen',
+    declined: 'Abgelehnt',
+    withdrawn: 'Zurückgezogen',
+    wallet: 'Per Wallet bezahlt',
+    in_person: 'Vor Ort bezahlt',
+    called_off: 'Abgesagt',
+  },
+  turn: {
+    sender: {
+      submitted: '{{name}} ist am Zug: annehmen, ablehnen oder ein Gegenangebot machen.',
+      countered:
+        'Sie sind am Zug: {{name}} bietet {{price, euros}}. Nehmen Sie an oder lehnen Sie ab.',
+      accepted:
+        'Sie sind am Zug: Bringen Sie den Artikel zu {{name}} und erhalten Sie {{price, euros}}.',
+      declined:
+        'Diesmal kein Abschluss. Der Artikel bleibt Ihrer, und Sie können ein anderes Geschäft fragen.',
+      withdrawn: 'Dieses Angebot ist zurückgezogen. Sie können es an ein anderes Geschäft senden.',
+      wallet: 'Verkauft: {{name}} hat {{price, euros}} in Ihr Wallet gezahlt.',
+      in_person: '{{name}} gibt an, Ihnen vor Ort {{price, euros}} gezahlt zu haben.',
+      called_off:
+        'Der Verkauf wurde abgesagt. Sie können das Angebot an ein anderes Geschäft senden.',
+    },
+    store: {
+      submitted: 'Sie sind am Zug: {{name}} möchte {{price, euros}}.',
+      countered: '{{name}} ist am Zug und kann Ihre {{price, euros}} annehmen oder ablehnen.',
+      accepted:
+        '{{name}} bringt Ihnen den Artikel. Prüfen Sie ihn und zahlen Sie dann {{price, euros}}.',
+      declined: 'Dieses Angebot endete ohne Abschluss.',
+      withdrawn: 'Das Angebot von {{name}} wurde zurückgezogen.',
+      wallet: 'Gekauft: Sie haben {{name}} {{price, euros}} aus Ihrem Wallet gezahlt.',
+      in_person: 'Gekauft: Sie haben vermerkt, {{name}} vor Ort {{price, euros}} gezahlt zu haben.',
+      called_off: 'Der Kauf wurde abgesagt. Es ist nichts zu zahlen.',
+    },
+  },
+  timeline: {
+    submit: '{{name}} hat angeboten',
+    accept: '{{name}} hat angenommen',
+    decline: '{{name}} hat abgelehnt',
+    counter: 'Gegenangebot von {{name}}',
+    withdraw: '{{name}} hat das Angebot zurückgezogen',
+    allow_wallet: '{{name}} hat die Zahlung ins Wallet erlaubt',
+    forbid_wallet: '{{name}} hat Zahlung vor Ort gewählt',
+    settle_wallet: '{{name}} hat ins Wallet gezahlt',
+    settle_in_person: '{{name}} hat eine Zahlung vor Ort vermerkt',
+    settle_called_off: '{{name}} hat abgesagt',
+  },
+  counterPrice: 'Gegenangebot',
+  agreedPrice: 'Vereinbarter Preis',
+  lessThanAsked: '{{amount, euros}} weniger',
+  moreThanAsked: '{{amount, euros}} mehr',
+  storeNote: 'Notiz des Geschäfts',
+  details: 'Details',
+  seller: 'Angeboten von',
+  category: 'Kategorie',
+  accept: {
+    label: '{{price, euros}} annehmen',
+    question: 'Auf {{price, euros}} einigen?',
+    sender:
+      'Danach bringen Sie den Artikel zu {{name}} und werden dort bezahlt. Bis zur Übergabe bleibt er Ihrer.',
+    store: 'Noch fließt kein Geld. Sie zahlen {{name}} erst, wenn Sie den Artikel gesehen haben.',
+  },
+  decline: {
+    label: 'Ablehnen',
+    question: '{{price, euros}} ablehnen?',
+    sender: 'Damit endet das Angebot. Danach können Sie es an ein anderes Geschäft senden.',
+    store: 'Damit endet das Angebot. Eine kurze Notiz hilft {{name}}, den Grund zu verstehen.',
+  },
+  withdraw: {
+    label: 'Angebot zurückziehen',
+    question: 'Angebot zurückziehen?',
+    message:
+      '{{name}} kann dann nicht mehr antworten. Sie können es an ein anderes Geschäft senden.',
+  },
+  counter: {
+    label: 'Gegenangebot',
+    title: 'Ihr Gegenangebot',
+    message: '{{name}} möchte {{price, euros}}. Sie können ein einziges Gegenangebot machen.',
+    price: 'Ihr Preis',
+    percentOff: '−{{percent}} %',
+    send: '{{price, euros}} bieten',
+    sendWithoutPrice: 'Gegenangebot senden',
+  },
+  settling: {
+    whereToBring: 'Wohin damit',
+    noAddress: 'Das Geschäft hat keine Adresse angegeben. Fragen Sie im Chat danach.',
+    payment: 'Ihre Bezahlung',
+    allowWallet: 'Zahlung in mein Wallet erlauben',
+    allowWalletHint:
+      'Wallet-Guthaben ist zum Ausgeben in dieser App gedacht. Lassen Sie dies aus, um vor Ort bezahlt zu werden.',
+    whenItArrives: 'Wenn Sie den Artikel gesehen haben',
+    reason: 'Was ist der Grund?',
+  },
+  settle: {
+    wallet: {
+      label: '{{price, euros}} per Wallet zahlen',
+      question: '{{price, euros}} zahlen?',
+      message:
+        'Das Geld geht sofort und endgültig an {{name}}. Ihr Guthaben beträgt {{balance, euros}}.',
+    },
+    in_person: {
+      label: '{{price, euros}} vor Ort gezahlt',
+      question: 'Haben Sie {{price, euros}} gezahlt?',
+      message: '{{name}} sieht dies als Ihre Angabe. Kein Wallet ändert sich.',
+    },
+    called_off: {
+      label: 'Absagen',
+      question: 'Wirklich absagen?',
+      message:
+        'Es fließt kein Geld, und der Artikel wechselt nicht den Besitzer. {{name}} sieht Ihren Grund.',
+    },
+  },
+  sendAgain: 'An ein anderes Geschäft senden',
+  next: 'Nächstes Angebot',
+  nextOf: 'Nächstes Angebot (noch {{waiting}})',
+  toInbox: 'Zurück zu den Angeboten',
 } satisfies Texts['offers'];

@@ -5,4 +5,5 @@ export default {
   balance: 'Wallet-Guthaben',
   points: 'Treuepunkte',
   signOut: 'Abmelden',
+  myStore: 'Mein Geschäft',
 } satisfies Texts['profile'];

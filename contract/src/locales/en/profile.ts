@@ -3,4 +3,5 @@ export default {
   balance: 'Wallet balance',
   points: 'Loyalty points',
   signOut: 'Sign out',
+  myStore: 'My store',
 };

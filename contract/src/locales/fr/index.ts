@@ -7,6 +7,7 @@ import auth from './auth';
 import cart from './cart';
 import chat from './chat';
 import countries from './countries';
+import deals from './deals';
 import drafts from './drafts';
 import erasure from './erasure';
 import errors from './errors';
@@ -34,6 +35,7 @@ export default {
   cart,
   chat,
   countries,
+  deals,
   drafts,
   erasure,
   errors,

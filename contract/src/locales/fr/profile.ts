@@ -5,4 +5,5 @@ export default {
   balance: 'Solde du portefeuille',
   points: 'Points de fidélité',
   signOut: 'Se déconnecter',
+  myStore: 'Ma boutique',
 } satisfies Texts['profile'];

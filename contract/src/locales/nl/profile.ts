@@ -5,4 +5,5 @@ export default {
   balance: 'Walletsaldo',
   points: 'Spaarpunten',
   signOut: 'Uitloggen',
+  myStore: 'Mijn winkel',
 } satisfies Texts['profile'];

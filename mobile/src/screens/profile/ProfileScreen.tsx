@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { signOut, useAccount } from '../../api/account';
+import { useOfferCounts } from '../../api/offers';
 import { ProfileHead } from '../../components/profile/ProfileHead';
 import { ProfileLink, ProfileLinks } from '../../components/profile/ProfileLinks';
 import { Button } from '../../components/ui/Button';
@@ -11,10 +12,26 @@ export default function ProfileScreen(): ReactNode {
   const { t } = useLocale();
   const { navigate } = useNavigation();
   const account = useAccount();
+  const sent = useOfferCounts('sender');
+  const received = useOfferCounts('store');
   return (
     <Screen>
       <ProfileHead account={account} />
       <ProfileLinks>
+        <ProfileLink
+          icon="pricetag-outline"
+          label={t('offers.mine')}
+          count={sent?.waiting}
+          onPress={() => navigate('MyOffers')}
+        />
+        {account.storeId && (
+          <ProfileLink
+            icon="storefront-outline"
+            label={t('profile.myStore')}
+            count={received?.needs_reply}
+            onPress={() => navigate('MyStore')}
+          />
+        )}
         <ProfileLink
           icon="wallet-outline"
           label={t('wallet.title')}

@@ -1,0 +1,66 @@
+import type { TimelineEntry } from '@marketplace/contract/flow';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { useLocale } from '../../lib/i18n';
+import { AppText } from '../ui/AppText';
+import { FactsBox } from '../ui/FactsBox';
+import { Row, Stack } from '../ui/Stack';
+
+interface Props<Entry> {
+  entries: readonly Entry[];
+  /** Who did what. The amount, the note and the time are added. */
+  describe: (entry: Entry) => string;
+}
+
+export function Timeline<Entry extends TimelineEntry>({
+  entries,
+  describe,
+}: Props<Entry>): ReactNode {
+  const { t, euros, dateTime } = useLocale();
+  return (
+    <FactsBox title={t('deals.timeline')}>
+      <Stack role="list" gap="none">
+        {entries.map((entry, index) => {
+          const isLatest = index === entries.length - 1;
+          return (
+            <Row key={index} role="listitem" accessible gap="md" style={styles.entry}>
+              <View style={styles.rail}>
+                <View style={styles.dot(isLatest)} />
+                {!isLatest && <View style={styles.line} />}
+              </View>
+              <Stack fill gap="xs" style={!isLatest && styles.spaced}>
+                <Row spread wrap gap="xs">
+                  <AppText bold={isLatest}>{describe(entry)}</AppText>
+                  {entry.priceCents !== null && (
+                    <AppText bold={isLatest}>{euros(entry.priceCents)}</AppText>
+                  )}
+                </Row>
+                {entry.note && (
+                  <AppText size="small">{t('deals.quoted', { note: entry.note })}</AppText>
+                )}
+                <AppText size="small" color="muted">
+                  {dateTime(entry.createdAt)}
+                </AppText>
+              </Stack>
+            </Row>
+          );
+        })}
+      </Stack>
+    </FactsBox>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  entry: { alignItems: 'stretch' },
+  spaced: { paddingBottom: theme.space.lg },
+  rail: { alignItems: 'center' },
+  dot: (isLatest: boolean) => ({
+    width: 10,
+    height: 10,
+    marginVertical: 6,
+    borderRadius: theme.radius.pill,
+    backgroundColor: isLatest ? theme.colors.accent : theme.colors.border,
+  }),
+  line: { flex: 1, width: 1, backgroundColor: theme.colors.border },
+}));

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+interface Props<Name> {
+  tabs: readonly { name: Name; label: string }[];
+  active: Name;
+  onChange: (name: Name) => void;
+}
+
+const centred = { flexGrow: 1, justifyContent: 'center' } as const;
+
+/** Underlined tabs for the parts of one screen. They scroll sideways when they do not fit. */
+export function TabStrip<Name extends string>({ tabs, active, onChange }: Props<Name>): ReactNode {
+  return (
+    <View style={styles.strip}>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={centred}>
+        <View role="tablist" style={styles.tabs}>
+          {tabs.map(({ name, label }) => (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-selected={name === active}
+              style={styles.tab(name === active)}
+              onPress={() => onChange(name)}
+            >
+              <AppText
+                size="small"
+                bold={name === active}
+                color={name === active ? 'text' : 'muted'}
+              >
+                {label}
+              </AppText>
+            </Touchable>
+          ))}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  strip: { borderBottomWidth: StyleSheet.hairlineWidth, borderColor: theme.colors.border },
+  tabs: { flexDirection: 'row', gap: theme.space.lg, paddingHorizontal: theme.space.lg },
+  tab: (active: boolean) => ({
+    justifyContent: 'center',
+    alignItems: 'center',
+    borderBottomWidth: 2,
+    borderColor: active ? theme.colors.accent : theme.colors.background,
+  }),
+}));

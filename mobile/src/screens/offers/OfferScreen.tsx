@@ -1,0 +1,48 @@
+import { canSendAgain } from '@marketplace/contract/offerFlow';
+import type { Offer } from '@marketplace/contract/offers';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useOffer } from '../../api/offers';
+import { DealSkeleton } from '../../components/deals/DealLayout';
+import { AnswerButtons } from '../../components/offers/AnswerButtons';
+import { NextOffer } from '../../components/offers/NextOffer';
+import { OfferDetail } from '../../components/offers/OfferDetail';
+import { Button } from '../../components/ui/Button';
+import { Screen } from '../../components/ui/Screen';
+import { Awaiting } from '../../components/ui/States';
+import { useLocale } from '../../lib/i18n';
+
+function SendAgain({ id }: { id: string }): ReactNode {
+  const { t } = useLocale();
+  const { navigate } = useNavigation();
+  return (
+    <Button
+      label={t('offers.sendAgain')}
+      onPress={() => navigate('Tabs', { screen: 'Sell', params: { from: id } }, { pop: true })}
+    />
+  );
+}
+
+/** What the reader is most likely to do next stays under their thumb. */
+function footerOf(offer: Offer): ReactNode {
+  const { id, role, stage } = offer;
+  if (stage === 'needs_reply' || (stage === 'waiting' && role === 'sender')) {
+    return <AnswerButtons key={stage} offer={offer} />;
+  }
+  if (role === 'store') return <NextOffer afterId={id} />;
+  return canSendAgain(offer) && <SendAgain id={id} />;
+}
+
+export default function OfferScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
+  const query = useOffer(route.params.id);
+  const offer = query.data;
+  return (
+    <Screen key={route.params.id} width="grid" footer={offer && footerOf(offer)}>
+      {offer ? (
+        <OfferDetail offer={offer} />
+      ) : (
+        <Awaiting query={query} skeleton={<DealSkeleton />} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,24 @@
+import { CommonActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Screen } from '../../components/ui/Screen';
+import { TabStrip } from '../../components/ui/TabStrip';
+import { useLocale } from '../../lib/i18n';
+import { storeTabs } from './storeTabs';
+
+export default function MyStoreScreen({
+  route,
+}: StaticScreenProps<{ tab?: string } | undefined>): ReactNode {
+  const { t } = useLocale();
+  const { dispatch } = useNavigation();
+  const active = storeTabs.find(({ name }) => name === route.params?.tab) ?? storeTabs[0];
+  return (
+    <Screen scrolls={false}>
+      <TabStrip
+        tabs={storeTabs.map(({ name, label }) => ({ name, label: t(label) }))}
+        active={active.name}
+        onChange={(tab) => dispatch(CommonActions.setParams({ tab }))}
+      />
+      <active.Content />
+    </Screen>
+  );
+}
