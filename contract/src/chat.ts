@@ -10,6 +10,7 @@ export const messageLength: Range = { min: 0, max: 2000 };
 
 export const chatParties = ['buyer', 'store'] as const;
 export type ChatParty = (typeof chatParties)[number];
+export const otherSide = { buyer: 'store', store: 'buyer' } as const;
 
 /** The records that a conversation can be about. */
 export const chatSubjects = ['product', 'order', 'offer', 'repair'] as const;

@@ -1,11 +1,15 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { deviceLanguage, setLanguage } from '../lib/i18n';
 import { onForeground, online, watchOnline } from '../lib/online';
+import { runOutbox } from '../lib/outbox';
 import { forgetPrivateImages } from '../lib/privateImages';
 import { duringEachSession } from '../lib/session';
 import { keepSocketOpen, onFrame, socketConnected } from '../lib/socket';
 import { followAccountLanguage } from './account';
 import { refresh, refreshRecord } from './cache';
+import { placeMessage, refreshConversation } from './chat';
+import { refreshNotifications } from './notifications';
+import { keepPushRegistered } from './push';
 import { keepCacheStored } from './storedCache';
 
 /** Keeps what the screens show in step with the server, for whoever is signed in. Call it once. */
@@ -15,6 +19,13 @@ export function startSync(): void {
   focusManager.setEventListener((onFocus) => onForeground(() => onFocus()));
 
   onFrame('record.changed', refreshRecord);
+  onFrame('notification.new', refreshNotifications);
+  onFrame('notification.read', refreshNotifications);
+  onFrame('conversation.read', ({ conversationId }) => refreshConversation(conversationId));
+  onFrame('message.new', ({ message }) => {
+    placeMessage(message);
+    refreshConversation(message.conversationId);
+  });
   // Whatever happened while there was no socket was missed.
   socketConnected.subscribe((connected) => connected && void refresh());
 
@@ -22,7 +33,11 @@ export function startSync(): void {
     const wipeCache = keepCacheStored(user.id);
     const closeSocket = keepSocketOpen(token);
     const stopFollowingLanguage = followAccountLanguage(user);
+    const stopOutbox = runOutbox(user.id, placeMessage);
+    const stopPushes = keepPushRegistered();
     return () => {
+      stopPushes();
+      stopOutbox();
       stopFollowingLanguage();
       closeSocket();
       wipeCache();

@@ -2,7 +2,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { SheetHost } from '../components/ui/Sheet';
 import { useIsSignedIn, useIsSignedOut } from '../lib/session';
 import { authScreens, passwordResetScreens } from './auth/screens';
+import { chatScreens } from './chat/screens';
 import { NotFoundScreen } from './NotFoundScreen';
+import { notificationScreens } from './notifications/screens';
 import { offerScreens } from './offers/screens';
 import { titled } from './options';
 import { settingsScreens } from './settings/screens';
@@ -29,6 +31,8 @@ export const RootStack = createNativeStackNavigator({
       if: useIsSignedIn,
       screens: {
         Tabs: { screen: Tabs, options: { headerShown: false } },
+        ...chatScreens,
+        ...notificationScreens,
         ...offerScreens,
         ...settingsScreens,
         ...storeScreens,

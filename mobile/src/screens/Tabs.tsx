@@ -1,8 +1,11 @@
 import { createBottomTabNavigator, useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
+import { Bell } from '../components/notifications/Bell';
+import { FollowPushes } from '../components/notifications/FollowPushes';
 import { TabBarOverlap } from '../components/ui/Screen';
 import { haptics } from '../lib/haptics';
+import { messagesTab } from './chat/screens';
 import { profileTab } from './profile/screens';
 import { tabBarFloats, TabBarGround } from './TabBarGround';
 import { TopBar } from './TopBar';
@@ -15,7 +18,11 @@ function AboveTabBar({ children }: { children: ReactNode }): ReactNode {
 export const Tabs = createBottomTabNavigator({
   backBehavior: 'history',
   screenOptions: {
-    header: ({ options }) => <TopBar options={options} />,
+    header: ({ options }) => (
+      <TopBar options={options}>
+        <Bell />
+      </TopBar>
+    ),
     tabBarLabelPosition: 'below-icon',
     tabBarBackground: () => <TabBarGround />,
     tabBarStyle: [
@@ -23,10 +30,12 @@ export const Tabs = createBottomTabNavigator({
       Platform.OS === 'web' && { height: 56 },
     ],
   },
+  layout: ({ children }) => <FollowPushes>{children}</FollowPushes>,
   screenLayout: ({ children }) => <AboveTabBar>{children}</AboveTabBar>,
   screenListeners: { tabPress: haptics.tap },
   // In this order: Home, Messages, Sell, Cart, Profile.
   screens: {
+    Messages: messagesTab,
     Profile: profileTab,
   },
 });

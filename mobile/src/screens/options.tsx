@@ -1,7 +1,9 @@
 import type { TextKey } from '@marketplace/contract/texts';
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { AppText } from '../components/ui/AppText';
+import { CornerCount } from '../components/ui/Badge';
 import { Icon, type IconName } from '../components/ui/Icon';
 import { useLocale, type Locale } from '../lib/i18n';
 
@@ -29,18 +31,32 @@ export function tabbed(
   label: TextKey,
   icon: Filled<IconName>,
   title: TextKey = label,
+  useCount?: () => number,
 ): BottomTabNavigationOptions {
   return {
     title,
     tabBarIcon: ({ focused }) => (
-      <Icon
-        name={focused ? icon : `${icon}-outline`}
-        size={26}
-        color={focused ? 'text' : 'muted'}
-      />
+      <>
+        <Icon
+          name={focused ? icon : `${icon}-outline`}
+          size={26}
+          color={focused ? 'text' : 'muted'}
+        />
+        {useCount && <TabCount useCount={useCount} />}
+      </>
     ),
     tabBarLabel: ({ focused }) => <TabLabel label={label} focused={focused} />,
   };
+}
+
+const aroundIcon = { position: 'absolute', top: -4, right: -8, width: 56 } as const;
+
+function TabCount({ useCount }: { useCount: () => number }): ReactNode {
+  return (
+    <View style={aroundIcon}>
+      <CornerCount count={useCount()} />
+    </View>
+  );
 }
 
 function TabLabel({ label, focused }: { label: TextKey; focused: boolean }): ReactNode {

@@ -14,6 +14,7 @@ import errors from './errors';
 import fields from './fields';
 import media from './media';
 import myStore from './myStore';
+import notifications from './notifications';
 import offers from './offers';
 import photos from './photos';
 import products from './products';
@@ -42,6 +43,7 @@ export default {
   fields,
   media,
   myStore,
+  notifications,
   offers,
   photos,
   products,

@@ -37,12 +37,35 @@ export function CountBadge({ count = 0 }: { count?: number }): ReactNode {
   return count > 0 && <Badge label={countLabel(count)} tone="attention" />;
 }
 
+/** A count on the top right of the icon that it shares a parent with. Nothing at zero. */
+export function CornerCount({ count }: { count: number }): ReactNode {
+  if (count === 0) return null;
+  return (
+    <View aria-hidden style={styles.corner}>
+      <AppText size="caption" bold centered color="onAccent" maxFontSizeMultiplier={1.2}>
+        {countLabel(count)}
+      </AppText>
+    </View>
+  );
+}
+
 export function VerifiedBadge(): ReactNode {
   const { t } = useLocale();
   return <Icon name="checkmark-circle" size={18} color="tint" label={t('app.verified')} />;
 }
 
 const styles = StyleSheet.create((theme) => ({
+  corner: {
+    position: 'absolute',
+    top: 2,
+    right: 0,
+    minWidth: 18,
+    paddingHorizontal: theme.space.xs,
+    paddingVertical: 1,
+    borderRadius: theme.radius.pill,
+    backgroundColor: theme.colors.accent,
+    pointerEvents: 'none',
+  },
   badge: (fill: Color) => ({
     flexShrink: 1,
     minWidth: 24,

@@ -3,13 +3,11 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { use, useState, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
-import { useLocale } from '../../lib/i18n';
 import { useOnline } from '../../lib/online';
-import { Button } from './Button';
+import { loadMore, PagingFooter } from './paging';
 import { useBottomInset, type ColumnWidth } from './Screen';
 import { SheetParts } from './sheetParts';
 import { RowsSkeleton } from './Skeleton';
-import { Spinner } from './Spinner';
 import { Awaiting, EmptyState, type EmptyStateProps } from './States';
 
 interface Props<Item> {
@@ -38,7 +36,6 @@ export function PagedList<Item extends { id: string }>({
   columns,
   width = 'form',
 }: Props<Item>): ReactNode {
-  const { t } = useLocale();
   const { theme } = useUnistyles();
   const window = useWindowDimensions();
   const bottomInset = useBottomInset();
@@ -46,13 +43,6 @@ export function PagedList<Item extends { id: string }>({
   const { Scroller } = use(SheetParts);
   const [listWidth, setListWidth] = useState(window.width);
   const [pulled, setPulled] = useState(false);
-
-  // A refetch that is under way goes first; paging then continues from its fresh cursor.
-  async function loadMore(): Promise<void> {
-    if (!query.hasNextPage || query.isFetchingNextPage || query.isPlaceholderData) return;
-    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
-    await query.fetchNextPage({ cancelRefetch: false });
-  }
 
   function refresh(): void {
     setPulled(isOnline);
@@ -76,7 +66,7 @@ export function PagedList<Item extends { id: string }>({
           paddingHorizontal: theme.space.lg + Math.max(0, listWidth - theme.size[width]) / 2,
           paddingBottom: theme.space.lg + bottomInset,
         }}
-        onEndReached={() => void loadMore()}
+        onEndReached={() => void loadMore(query)}
         onEndReachedThreshold={1}
         refreshing={pulled}
         // In a sheet, pulling down closes it.
@@ -87,13 +77,7 @@ export function PagedList<Item extends { id: string }>({
         }
         ListFooterComponent={
           <View style={styles.footer}>
-            {query.isFetchingNextPage ? (
-              <Spinner />
-            ) : (
-              query.isFetchNextPageError && (
-                <Button kind="outline" label={t('app.retry')} onPress={() => void loadMore()} />
-              )
-            )}
+            <PagingFooter query={query} />
           </View>
         }
       />

@@ -20,6 +20,8 @@ const verbatim = { autoCapitalize: 'none', autoCorrect: false } as const;
 const keypads = {
   text: {},
   multiline: { multiline: true },
+  /** Starts as one line and grows. */
+  message: { multiline: true },
   name: { autoComplete: 'name', autoCapitalize: 'words' },
   email: { ...verbatim, inputMode: 'email', autoComplete: 'email' },
   password: { ...verbatim, autoComplete: 'current-password' },
@@ -89,7 +91,10 @@ export function TextField({
             onSubmitEditing: () => next.current?.focus(),
           })}
           {...props}
-          style={styles.input(kind === 'multiline', theme.colors.text)}
+          style={[
+            styles.input(kind === 'multiline', theme.colors.text),
+            kind === 'message' && styles.growing,
+          ]}
           onChangeText={onChange}
           onFocus={(event) => {
             setFocused(true);
@@ -141,5 +146,6 @@ const styles = StyleSheet.create((theme) => ({
     fontSize: theme.fontSize.body,
     _web: { outlineStyle: 'none' },
   }),
+  growing: { maxHeight: 3 * theme.size.control, _web: { fieldSizing: 'content' } },
   reveal: { marginRight: -theme.space.sm },
 }));

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { signOut, useAccount } from '../../api/account';
+import { PushToggleList } from '../../components/notifications/PushToggleList';
 import { LanguageChoice } from '../../components/settings/LanguageChoice';
 import { NameSheet } from '../../components/settings/NameSheet';
 import { AppText, Heading } from '../../components/ui/AppText';
@@ -20,6 +21,7 @@ export default function SettingsScreen(): ReactNode {
   return (
     <Screen>
       <LanguageChoice />
+      <PushToggleList />
       <Stack gap="xs">
         <Heading>{t('settings.account')}</Heading>
         <AppText size="small" color="muted">

@@ -1,11 +1,11 @@
-import { chatParties } from '@marketplace/contract/chat';
+import { chatParties, otherSide } from '@marketplace/contract/chat';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Transaction } from '../../core/transaction';
 import { conversations, messages } from '../../db/schema/chat';
 import { notifications } from '../../db/schema/notifications';
 import { detachPhotos } from '../media/links';
 import { conversationsOf } from './conversations';
-import { markerOf, otherSide, type Party } from './parties';
+import { markerOf, type Party } from './parties';
 
 /** Removes what a person wrote, its photos, and the notifications that name them as its writer. */
 export async function eraseMessages(tx: Transaction, person: Party): Promise<void> {

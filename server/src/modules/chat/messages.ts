@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  otherSide,
   readMarker,
   type ChatParty,
   type Message,
@@ -19,7 +20,7 @@ import { notifications } from '../../db/schema/notifications';
 import { given, onlyRow, prepared } from '../../db/statements';
 import { attachPhotos } from '../media/links';
 import { markNotificationsRead } from '../notifications/list';
-import { markerOf, otherSide, requireParty } from './parties';
+import { markerOf, requireParty } from './parties';
 
 // The row's lock makes messages commit in the order of their numbers.
 const takeNextNumber = prepared((db) => {

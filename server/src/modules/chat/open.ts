@@ -5,6 +5,7 @@ import { and, eq } from 'drizzle-orm';
 import { conflict, found, notFound } from '../../core/refusal';
 import type { Transaction } from '../../core/transaction';
 import type { Queries } from '../../db/database';
+import { products } from '../../db/schema/catalogue';
 import { conversations } from '../../db/schema/chat';
 import { offers } from '../../db/schema/offers';
 import { repairs } from '../../db/schema/repairs';
@@ -34,7 +35,11 @@ const findTopic: Record<ChatSubject, (db: Queries, id: string) => Promise<Topic[
     }));
   },
   order: () => Promise.resolve([]),
-  product: () => Promise.resolve([]),
+  product: (db, id) =>
+    db
+      .select({ storeId: products.storeId, subject: products.title })
+      .from(products)
+      .where(and(eq(products.id, id), eq(products.active, true))),
 };
 
 /** Whoever has no deal with a store can write to it only while it is verified. */

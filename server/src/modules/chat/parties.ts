@@ -11,8 +11,6 @@ import { given, prepared } from '../../db/statements';
 
 export type Party = Pick<Caller, 'userId' | 'storeId'>;
 
-export const otherSide = { buyer: 'store', store: 'buyer' } as const;
-
 /** Where each side's read marker is kept. */
 export const markerOf = { buyer: 'buyerReadUpTo', store: 'storeReadUpTo' } as const;
 
