@@ -1,0 +1,77 @@
+import { readdir, readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { Page } from '@playwright/test';
+import { expectAccessible } from '../support/accessibility';
+import { expect, test } from '../support/journey';
+import { uniqueWord } from '../support/people';
+import { screenshots } from '../support/screenshots';
+
+const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
+
+async function visitProvider(page: Page, email: string) {
+  await press(page, 'Continue with Demo ID');
+  await expect(page.getByRole('heading', { name: 'Demo ID' })).toBeVisible();
+  await page.getByLabel('Email').fill(email);
+  await press(page, 'Continue');
+}
+
+async function mailedLink(email: string) {
+  const folder = join(process.env.E2E_DATA_DIR!, 'mail');
+  const names = await readdir(folder).catch(() => []);
+  const mails = await Promise.all(names.map((name) => readFile(join(folder, name), 'utf8')));
+  return mails.find((mail) => mail.includes(email))?.match(/http\S+/)?.[0];
+}
+
+test('check 12: an outside account has no "Change password", and back leads to Profile', async ({
+  people,
+  open,
+}) => {
+  const page = await open('/');
+  await visitProvider(page, (await people.shopper()).email);
+  await expect(page.getByRole('alert')).toContainText('Sign in with that password');
+  await expectAccessible(page);
+  await screenshots(page, 'sign-in');
+
+  await visitProvider(page, `${uniqueWord()}@example.com`);
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await press(page, 'Settings');
+  await expect(page.getByRole('button', { name: 'Delete account' })).toBeVisible();
+  await expect(page.getByText('Change password')).toHaveCount(0);
+
+  await press(page, 'Back');
+  await expect(page).toHaveURL('/profile');
+  await expect(page.getByText('Wallet balance')).toBeVisible();
+});
+
+test('a forgotten password is reset by a mailed link, once', async ({ people, open }) => {
+  const person = await people.shopper();
+  const page = await open('/');
+  await press(page, 'Forgot password?');
+  await expect(page.getByRole('button', { name: 'Send link' })).toBeVisible();
+  await page.getByRole('textbox', { name: 'Email' }).fill(person.email);
+  await expectAccessible(page);
+  await press(page, 'Send link');
+  await expect(page.getByText('Check your email')).toBeVisible();
+  await screenshots(page, 'link-sent');
+  await expect.poll(() => mailedLink(person.email)).toBeDefined();
+  const link = (await mailedLink(person.email))!;
+
+  // Opened where the old password is still signed in.
+  const other = await open(link, { as: person });
+  await other.getByLabel('New password').fill('a new long password');
+  await expectAccessible(other);
+  await screenshots(other, 'reset');
+  await press(other, 'Save password');
+  await expect(other.getByText('Password changed')).toBeVisible();
+  await press(other, 'Sign in');
+  await other.getByLabel('Email').fill(person.email);
+  await other.getByLabel('Password', { exact: true }).fill('a new long password');
+  await press(other, 'Sign in');
+  await expect(other.getByRole('tab', { name: 'Profile' })).toBeVisible();
+
+  await page.goto(link);
+  await page.getByLabel('New password').fill('yet another password');
+  await press(page, 'Save password');
+  await press(page, 'Get a new link');
+  await expect(page).toHaveURL('/forgot-password');
+});
