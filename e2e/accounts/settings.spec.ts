@@ -55,7 +55,6 @@ test('deletion says what blocks it and what is lost, then leaves nothing on the 
   await screenshots(page, 'deletion-blocked');
 
   await owner.api.settleOffer({ params, body: { method: 'in_person' } });
-  await page.reload();
   await remove.click();
   await expect(page.getByRole('dialog')).toContainText('You lose the €12.50 in your wallet.');
   await screenshots(page, 'deletion-question');
@@ -65,4 +64,10 @@ test('deletion says what blocks it and what is lost, then leaves nothing on the 
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
   expect((await owner.api.readOffer({ params: { id: waiting.id } })).status).toBe('withdrawn');
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(sender.user.id);
+
+  // The next person on this device starts at Home, not at the screen where the last one left.
+  await page.getByLabel('Email').fill(owner.email);
+  await page.getByLabel('Password', { exact: true }).fill(owner.password);
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('tab', { name: 'Profile' })).toBeVisible();
 });

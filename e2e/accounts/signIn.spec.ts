@@ -41,6 +41,10 @@ test('check 12: an outside account has no "Change password", and back leads to P
   await press(page, 'Back');
   await expect(page).toHaveURL('/profile');
   await expect(page.getByText('Wallet balance')).toBeVisible();
+
+  await press(page, 'Settings');
+  await press(page, 'Sign out');
+  await expect(page).toHaveURL('/sign-in');
 });
 
 test('a forgotten password is reset by a mailed link, once', async ({ people, open }) => {

@@ -1,9 +1,11 @@
 import { accountRoutes } from '@marketplace/contract/accounts';
 import { erasureRoutes, type DeletionOutlook } from '@marketplace/contract/erasure';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { discardDrafts } from '../lib/drafts/draft';
 import { setLanguage } from '../lib/i18n';
 import { endSession } from '../lib/session';
+import { onFrame } from '../lib/socket';
 import { accountStorage } from '../lib/storage';
 import { listKey, refresh, showRecord } from './cache';
 import { call } from './client';
@@ -37,6 +39,8 @@ export function useResetPassword(): Write<typeof accountRoutes.resetPassword> {
 }
 
 export function useDeletionOutlook(): UseQueryResult<DeletionOutlook> {
+  // A change to any deal may lift a blocker.
+  useEffect(() => onFrame('record.changed', () => void refresh({ queryKey: outlookKey })), []);
   return useQuery({
     queryKey: outlookKey,
     queryFn: ({ signal }) => call(erasureRoutes.previewDeletion, { signal }),
