@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { SheetHost } from '../components/ui/Sheet';
 import { useIsSignedIn, useIsSignedOut } from '../lib/session';
 import { authScreens, passwordResetScreens } from './auth/screens';
+import { catalogueScreens } from './catalogue/screens';
 import { chatScreens } from './chat/screens';
 import { NotFoundScreen } from './NotFoundScreen';
 import { notificationScreens } from './notifications/screens';
@@ -31,6 +32,7 @@ export const RootStack = createNativeStackNavigator({
       if: useIsSignedIn,
       screens: {
         Tabs: { screen: Tabs, options: { headerShown: false } },
+        ...catalogueScreens,
         ...chatScreens,
         ...notificationScreens,
         ...offerScreens,

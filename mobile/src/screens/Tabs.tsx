@@ -3,8 +3,11 @@ import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { Bell } from '../components/notifications/Bell';
 import { FollowPushes } from '../components/notifications/FollowPushes';
+import { ShopActions } from '../components/search/ShopActions';
 import { TabBarOverlap } from '../components/ui/Screen';
 import { haptics } from '../lib/haptics';
+import { cartTab } from './cart/screens';
+import { homeTab } from './catalogue/screens';
 import { messagesTab } from './chat/screens';
 import { profileTab } from './profile/screens';
 import { tabBarFloats, TabBarGround } from './TabBarGround';
@@ -20,6 +23,7 @@ export const Tabs = createBottomTabNavigator({
   screenOptions: {
     header: ({ options }) => (
       <TopBar options={options}>
+        <ShopActions />
         <Bell />
       </TopBar>
     ),
@@ -35,7 +39,9 @@ export const Tabs = createBottomTabNavigator({
   screenListeners: { tabPress: haptics.tap },
   // In this order: Home, Messages, Sell, Cart, Profile.
   screens: {
+    Home: homeTab,
     Messages: messagesTab,
+    Cart: cartTab,
     Profile: profileTab,
   },
 });

@@ -12,6 +12,7 @@ import drafts from './drafts';
 import erasure from './erasure';
 import errors from './errors';
 import fields from './fields';
+import home from './home';
 import media from './media';
 import myStore from './myStore';
 import notifications from './notifications';
@@ -20,12 +21,14 @@ import photos from './photos';
 import products from './products';
 import profile from './profile';
 import repairs from './repairs';
+import search from './search';
 import sell from './sell';
 import settings from './settings';
 import storePicker from './storePicker';
 import stores from './stores';
 import support from './support';
 import wallet from './wallet';
+import wishlist from './wishlist';
 
 export default {
   accounts,
@@ -41,6 +44,7 @@ export default {
   erasure,
   errors,
   fields,
+  home,
   media,
   myStore,
   notifications,
@@ -49,10 +53,12 @@ export default {
   products,
   profile,
   repairs,
+  search,
   sell,
   settings,
   storePicker,
   stores,
   support,
   wallet,
+  wishlist,
 } satisfies Texts;

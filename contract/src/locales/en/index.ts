@@ -11,6 +11,7 @@ import drafts from './drafts';
 import erasure from './erasure';
 import errors from './errors';
 import fields from './fields';
+import home from './home';
 import media from './media';
 import myStore from './myStore';
 import notifications from './notifications';
@@ -19,12 +20,14 @@ import photos from './photos';
 import products from './products';
 import profile from './profile';
 import repairs from './repairs';
+import search from './search';
 import sell from './sell';
 import settings from './settings';
 import storePicker from './storePicker';
 import stores from './stores';
 import support from './support';
 import wallet from './wallet';
+import wishlist from './wishlist';
 
 export default {
   accounts,
@@ -40,6 +43,7 @@ export default {
   erasure,
   errors,
   fields,
+  home,
   media,
   myStore,
   notifications,
@@ -48,10 +52,12 @@ export default {
   products,
   profile,
   repairs,
+  search,
   sell,
   settings,
   storePicker,
   stores,
   support,
   wallet,
+  wishlist,
 };

@@ -10,10 +10,22 @@ interface Props {
   onChange: (country: Country | undefined) => void;
 }
 
-/** A chip that opens the countries beneath it, the device's own first. */
-export function CountryFilter({ value, onChange }: Props): ReactNode {
+export function CountryOptions({ value, onChange }: Props): ReactNode {
   const locale = useLocale();
   const { t } = locale;
+  return (
+    <ChipGroup<Country | 'all'>
+      label={t('storePicker.country')}
+      options={[{ value: 'all', label: t('storePicker.allCountries') }, ...countryOptions(locale)]}
+      value={value ?? 'all'}
+      onChange={(choice) => onChange(choice === 'all' ? undefined : choice)}
+    />
+  );
+}
+
+/** A chip that opens the countries beneath it, the device's own first. */
+export function CountryFilter({ value, onChange }: Props): ReactNode {
+  const { t } = useLocale();
   const [open, setOpen] = useState(false);
 
   return (
@@ -28,15 +40,10 @@ export function CountryFilter({ value, onChange }: Props): ReactNode {
         />
       </Row>
       {open && (
-        <ChipGroup<Country | 'all'>
-          label={t('storePicker.country')}
-          options={[
-            { value: 'all', label: t('storePicker.allCountries') },
-            ...countryOptions(locale),
-          ]}
-          value={value ?? 'all'}
-          onChange={(choice) => {
-            onChange(choice === 'all' ? undefined : choice);
+        <CountryOptions
+          value={value}
+          onChange={(country) => {
+            onChange(country);
             setOpen(false);
           }}
         />

@@ -30,6 +30,8 @@ export interface ButtonProps extends TouchableProps {
   icon?: IconName;
   /** Shows a spinner and ignores presses, but keeps the keyboard's focus. */
   busy?: boolean;
+  /** For a narrow place, such as a grid's tile. */
+  compact?: boolean;
 }
 
 export function Button({
@@ -37,6 +39,7 @@ export function Button({
   kind = 'primary',
   icon,
   busy = false,
+  compact = false,
   onPress,
   style,
   ...props
@@ -47,7 +50,7 @@ export function Button({
       {...props}
       aria-busy={busy}
       onPress={() => busy || onPress()}
-      style={[styles.button(fill, edge), style]}
+      style={[styles.button(fill, edge, compact), style]}
     >
       {busy ? (
         <View aria-hidden>
@@ -56,7 +59,7 @@ export function Button({
       ) : (
         icon && <Icon name={icon} size={20} color={ink} />
       )}
-      <AppText bold centered color={ink}>
+      <AppText size={compact ? 'small' : 'body'} bold centered color={ink}>
         {label}
       </AppText>
     </Touchable>
@@ -78,13 +81,13 @@ export function IconButton({ icon, label, color, style, ...props }: IconButtonPr
 }
 
 const styles = StyleSheet.create((theme) => ({
-  button: (fill: Color | undefined, edge: Color | undefined) => ({
+  button: (fill: Color | undefined, edge: Color | undefined, compact: boolean) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: theme.space.sm,
-    minHeight: theme.size.control,
-    paddingHorizontal: theme.space.lg,
+    minHeight: compact ? theme.size.target : theme.size.control,
+    paddingHorizontal: compact ? theme.space.sm : theme.space.lg,
     paddingVertical: theme.space.sm,
     borderRadius: theme.radius.pill,
     borderWidth: 1,

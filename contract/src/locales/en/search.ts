@@ -1,0 +1,28 @@
+export default {
+  title: 'Search',
+  field: 'Search products',
+  allResults: 'See all results',
+  browse: 'Browse products',
+  none: 'No products found',
+  noneHint: 'Try fewer words, or fewer filters.',
+  clear: 'Clear filters',
+  filters: {
+    category: 'Category',
+    price: 'Price',
+    country: 'Country',
+    sort: 'Sort',
+  },
+  sorts: {
+    newest: 'Newest first',
+    price_asc: 'Lowest price first',
+    price_desc: 'Highest price first',
+  },
+  allCategories: 'All categories',
+  lowest: 'Minimum',
+  highest: 'Maximum',
+  apply: 'Apply',
+  boundsReversed: 'This is below the minimum.',
+  from: 'From {{min, euros}}',
+  upTo: 'Up to {{max, euros}}',
+  between: '{{min, euros}} to {{max, euros}}',
+};

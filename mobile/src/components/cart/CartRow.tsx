@@ -1,0 +1,84 @@
+import { exceedsStock, type CartLine } from '@marketplace/contract/cart';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+import { useSetQuantity } from '../../api/cart';
+import { useLocale } from '../../lib/i18n';
+import { useOnline } from '../../lib/online';
+import { showToast } from '../../lib/toasts';
+import { AppText, ErrorText } from '../ui/AppText';
+import { Badge } from '../ui/Badge';
+import { IconButton } from '../ui/Button';
+import { Thumbnail } from '../ui/RemotePhoto';
+import { Row, Stack } from '../ui/Stack';
+import { Touchable } from '../ui/Touchable';
+import { CapNotice } from './CapNotice';
+import { Stepper } from './Stepper';
+
+export const CartRow = memo(function CartRow({ line }: { line: CartLine }): ReactNode {
+  const { t, euros } = useLocale();
+  const navigation = useNavigation();
+  const isOnline = useOnline();
+  // A toast, because a line that is being removed has no row to show it in.
+  const change = useSetQuantity(({ message }) => showToast(message, 'failure'));
+  const { productId, title, quantity, unavailable } = line;
+  const setQuantity = (wanted: number): void => change.mutate({ productId, quantity: wanted });
+
+  return (
+    <Stack gap="sm">
+      <Row gap="xs">
+        <Touchable
+          role="link"
+          style={styles.product}
+          onPress={() => navigation.navigate('Product', { id: productId })}
+        >
+          <Thumbnail isPublic photo={line.cover} />
+          <Stack fill gap="xs">
+            <AppText numberOfLines={2} color={unavailable ? 'muted' : 'text'}>
+              {title}
+            </AppText>
+            {unavailable ? (
+              <Row>
+                <Badge tone="danger" label={t('cart.unavailable')} />
+              </Row>
+            ) : (
+              <AppText size="small" color="muted">
+                {t('cart.each', { price: line.unitPriceCents })}
+              </AppText>
+            )}
+          </Stack>
+        </Touchable>
+        {(unavailable || quantity > 1) && (
+          <IconButton
+            icon="close"
+            color="muted"
+            label={t('cart.remove', { title })}
+            disabled={!isOnline}
+            onPress={() => setQuantity(0)}
+          />
+        )}
+      </Row>
+      {!unavailable && (
+        <Row spread wrap>
+          <Stepper
+            removes
+            title={title}
+            value={quantity}
+            disabled={!isOnline}
+            onChange={setQuantity}
+          />
+          <AppText bold>{euros(line.unitPriceCents * quantity)}</AppText>
+        </Row>
+      )}
+      {exceedsStock(line) ? (
+        <ErrorText>{t('cart.fewerLeft', { stock: line.stock })}</ErrorText>
+      ) : (
+        <CapNotice cappedAt={change.data} />
+      )}
+    </Stack>
+  );
+});
+
+const styles = StyleSheet.create((theme) => ({
+  product: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: theme.space.md },
+}));

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useShoppingCart } from '../../api/cart';
+import { StoreGroup } from '../../components/cart/StoreGroup';
+import { Fact } from '../../components/ui/FactsBox';
+import { Screen } from '../../components/ui/Screen';
+import { RowsSkeleton } from '../../components/ui/Skeleton';
+import { Awaiting, EmptyState } from '../../components/ui/States';
+import { useLocale } from '../../lib/i18n';
+import { useRefetchOnFocus } from '../../lib/useRefetchOnFocus';
+
+export default function CartScreen(): ReactNode {
+  const { t, euros } = useLocale();
+  const navigation = useNavigation();
+  const query = useShoppingCart();
+  useRefetchOnFocus(query);
+  const cart = query.data;
+
+  if (!cart?.groups.length) {
+    const browse = { label: t('search.browse'), onPress: () => navigation.navigate('Search', {}) };
+    return (
+      <Screen>
+        {cart ? (
+          <EmptyState icon="cart-outline" title={t('cart.empty')} action={browse} />
+        ) : (
+          <Awaiting query={query} skeleton={<RowsSkeleton />} />
+        )}
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen footer={<Fact bold label={t('cart.total')} value={euros(cart.totalCents)} />}>
+      {cart.groups.map((group) => (
+        <StoreGroup key={group.store.id} group={group} />
+      ))}
+    </Screen>
+  );
+}

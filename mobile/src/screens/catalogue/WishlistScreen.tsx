@@ -1,0 +1,31 @@
+import type { ProductSummary } from '@marketplace/contract/products';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useWishlist } from '../../api/wishlist';
+import { PagedList } from '../../components/ui/PagedList';
+import { Screen } from '../../components/ui/Screen';
+import { WishlistRow } from '../../components/wishlist/WishlistRow';
+import { useLocale } from '../../lib/i18n';
+
+const renderRow = ({ item }: { item: ProductSummary }): ReactElement => (
+  <WishlistRow product={item} />
+);
+
+export default function WishlistScreen(): ReactNode {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  return (
+    <Screen scrolls={false}>
+      <PagedList
+        query={useWishlist()}
+        renderItem={renderRow}
+        empty={{
+          icon: 'heart-outline',
+          title: t('wishlist.empty'),
+          hint: t('wishlist.emptyHint'),
+          action: { label: t('search.browse'), onPress: () => navigation.navigate('Search', {}) },
+        }}
+      />
+    </Screen>
+  );
+}

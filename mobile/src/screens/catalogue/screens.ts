@@ -1,0 +1,36 @@
+import { lazyScreen } from '../lazyScreen';
+import { tabbed, titled } from '../options';
+
+export const homeTab = {
+  screen: lazyScreen(() => import('./HomeScreen')),
+  linking: '',
+  options: tabbed('home.title', 'home'),
+};
+
+export const catalogueScreens = {
+  Search: {
+    screen: lazyScreen(() => import('./SearchScreen')),
+    linking: 'search',
+    options: titled('products.title'),
+  },
+  Product: {
+    screen: lazyScreen(() => import('./ProductScreen')),
+    linking: 'products/:id',
+    options: titled('products.one'),
+  },
+  Wishlist: {
+    screen: lazyScreen(() => import('./WishlistScreen')),
+    linking: 'wishlist',
+    options: titled('wishlist.title'),
+  },
+  NewProduct: {
+    screen: lazyScreen(() => import('./NewProductScreen')),
+    linking: 'products/new',
+    options: titled('products.add'),
+  },
+  EditProduct: {
+    screen: lazyScreen(() => import('./EditProductScreen')),
+    linking: 'products/:id/edit',
+    options: titled('products.editTitle'),
+  },
+};
