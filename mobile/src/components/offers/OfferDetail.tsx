@@ -42,12 +42,12 @@ export function OfferDetail({ offer }: { offer: Offer }): ReactNode {
     <>
       <TurnBanner standing={standingOf(offer, locale)} sentence={sentence} />
       <DealLayout picture={<Gallery photos={offer.photos} />}>
+        <OfferPrices offer={offer} />
         <Stack gap="sm">
-          <Heading size="title">{offer.title}</Heading>
+          <Heading size="heading">{offer.title}</Heading>
           <AppText color="muted">{t(`offers.condition.${offer.condition}`)}</AppText>
           {offer.description !== '' && <AppText selectable>{offer.description}</AppText>}
         </Stack>
-        <OfferPrices offer={offer} />
         {offer.storeNote && (
           <FactsBox title={t('offers.storeNote')}>
             <AppText selectable>{offer.storeNote}</AppText>

@@ -86,8 +86,8 @@ export function Settling({ offer }: { offer: Offer }): ReactNode {
       </FactsBox>
       <FactsBox title={t('offers.settling.payment')}>
         <WalletConsent offer={offer} />
-        <SettleButtons offer={offer} />
       </FactsBox>
+      <SettleButtons offer={offer} />
     </>
   );
 }

@@ -42,7 +42,11 @@ export function TabStrip<Name extends string>({ tabs, active, onChange }: Props<
 }
 
 const styles = StyleSheet.create((theme) => ({
-  strip: { borderBottomWidth: StyleSheet.hairlineWidth, borderColor: theme.colors.border },
+  strip: {
+    marginBottom: theme.space.sm,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: theme.colors.border,
+  },
   tabs: { flexDirection: 'row', gap: theme.space.lg, paddingHorizontal: theme.space.lg },
   tab: (active: boolean) => ({
     justifyContent: 'center',
