@@ -3,6 +3,7 @@ import type { Offer } from '@marketplace/contract/offers';
 import type { ReactNode } from 'react';
 import { useCategories } from '../../api/categories';
 import { useLocale } from '../../lib/i18n';
+import { ChatButton } from '../chat/ChatButton';
 import { DealLayout } from '../deals/DealLayout';
 import { Gallery } from '../deals/Gallery';
 import { StoreLine } from '../deals/StoreLine';
@@ -53,6 +54,7 @@ export function OfferDetail({ offer }: { offer: Offer }): ReactNode {
             <AppText selectable>{offer.storeNote}</AppText>
           </FactsBox>
         )}
+        <ChatButton contextType="offer" contextId={offer.id} />
         {offer.stage === 'to_settle' && <Settling offer={offer} />}
         <Timeline
           entries={offer.timeline}

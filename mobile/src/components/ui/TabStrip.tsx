@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from './AppText';
+import { CountBadge } from './Badge';
 import { Touchable } from './Touchable';
 
 interface Props<Name> {
-  tabs: readonly { name: Name; label: string }[];
+  tabs: readonly { name: Name; label: string; count?: number }[];
   active: Name;
   onChange: (name: Name) => void;
 }
@@ -18,7 +19,7 @@ export function TabStrip<Name extends string>({ tabs, active, onChange }: Props<
     <View style={styles.strip}>
       <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={centred}>
         <View role="tablist" style={styles.tabs}>
-          {tabs.map(({ name, label }) => (
+          {tabs.map(({ name, label, count }) => (
             <Touchable
               key={name}
               role="tab"
@@ -33,6 +34,7 @@ export function TabStrip<Name extends string>({ tabs, active, onChange }: Props<
               >
                 {label}
               </AppText>
+              <CountBadge count={count} />
             </Touchable>
           ))}
         </View>
@@ -49,6 +51,8 @@ const styles = StyleSheet.create((theme) => ({
   },
   tabs: { flexDirection: 'row', gap: theme.space.lg, paddingHorizontal: theme.space.lg },
   tab: (active: boolean) => ({
+    flexDirection: 'row',
+    gap: theme.space.xs,
     justifyContent: 'center',
     alignItems: 'center',
     borderBottomWidth: 2,

@@ -1,5 +1,6 @@
 import { CommonActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useUnreadConversations } from '../../api/chat';
 import { Screen } from '../../components/ui/Screen';
 import { TabStrip } from '../../components/ui/TabStrip';
 import { useLocale } from '../../lib/i18n';
@@ -10,11 +11,16 @@ export default function MyStoreScreen({
 }: StaticScreenProps<{ tab?: string } | undefined>): ReactNode {
   const { t } = useLocale();
   const { dispatch } = useNavigation();
+  const unread = useUnreadConversations('store');
   const active = storeTabs.find(({ name }) => name === route.params?.tab) ?? storeTabs[0];
   return (
     <Screen scrolls={false}>
       <TabStrip
-        tabs={storeTabs.map(({ name, label }) => ({ name, label: t(label) }))}
+        tabs={storeTabs.map(({ name, label }) => ({
+          name,
+          label: t(label),
+          count: name === 'messages' ? unread : 0,
+        }))}
         active={active.name}
         onChange={(tab) => dispatch(CommonActions.setParams({ tab }))}
       />

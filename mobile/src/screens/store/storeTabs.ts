@@ -1,5 +1,6 @@
 import type { TextKey } from '@marketplace/contract/texts';
 import type { ComponentType } from 'react';
+import { StoreConversations } from '../../components/chat/StoreConversations';
 import { OfferInbox } from '../../components/offers/OfferInbox';
 import { OwnProducts } from '../../components/productEditor/OwnProducts';
 
@@ -7,4 +8,5 @@ import { OwnProducts } from '../../components/productEditor/OwnProducts';
 export const storeTabs = [
   { name: 'offers', label: 'offers.tab', Content: OfferInbox },
   { name: 'products', label: 'products.title', Content: OwnProducts },
+  { name: 'messages', label: 'chat.title', Content: StoreConversations },
 ] as const satisfies { name: string; label: TextKey; Content: ComponentType }[];

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+import { ConversationList } from './ConversationList';
+
+export function StoreConversations(): ReactNode {
+  return <ConversationList role="store" />;
+}
