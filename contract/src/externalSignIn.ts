@@ -1,13 +1,11 @@
 import { z } from 'zod';
 import { session } from './accounts';
+import { clientKinds, phoneUrl } from './clients';
 import { defineRoutes } from './route';
-
-export const clientKinds = ['web', 'phone'] as const;
-export type ClientKind = (typeof clientKinds)[number];
 
 /** An outside sign-in comes back to this page of the app, with `?answer=`. */
 export const signInPage = 'sign-in';
-export const phoneSignInUrl = `europeanmarketplace://${signInPage}`;
+export const phoneSignInUrl = phoneUrl(signInPage);
 
 const providerValue = z.string().max(4000).optional();
 

@@ -10,6 +10,7 @@ import { healthRoutes } from './health';
 import { mediaRoutes } from './media';
 import { notificationRoutes } from './notifications';
 import { offerRoutes } from './offers';
+import { orderRoutes } from './orders';
 import { ownStoreRoutes } from './ownStore';
 import { repairRoutes } from './repairs';
 import { productRoutes } from './products';
@@ -31,6 +32,7 @@ export const routes = {
   ...mediaRoutes,
   ...notificationRoutes,
   ...offerRoutes,
+  ...orderRoutes,
   ...ownStoreRoutes,
   ...repairRoutes,
   ...productRoutes,

@@ -1,3 +1,4 @@
+CREATE SEQUENCE "public"."order_numbers" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 100001 CACHE 1;--> statement-breakpoint
 CREATE TABLE "external_sign_ins" (
 	"state" text PRIMARY KEY NOT NULL,
 	"nonce" text NOT NULL,
@@ -225,6 +226,68 @@ CREATE TABLE "offers" (
 	"updated_at" timestamp(3) with time zone DEFAULT clock_timestamp() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "order_lines" (
+	"order_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"product_id" uuid NOT NULL,
+	"title_snapshot" text NOT NULL,
+	"unit_price_cents" bigint NOT NULL,
+	"quantity" integer NOT NULL,
+	CONSTRAINT "order_lines_order_id_position_pk" PRIMARY KEY("order_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"number" text DEFAULT nextval('order_numbers')::text NOT NULL,
+	"checkout_id" uuid NOT NULL,
+	"buyer_id" uuid NOT NULL,
+	"store_id" uuid NOT NULL,
+	"status" text DEFAULT 'pending_payment' NOT NULL,
+	"refund_pending" boolean DEFAULT false NOT NULL,
+	"subtotal_cents" bigint NOT NULL,
+	"shipping_cents" bigint NOT NULL,
+	"total_cents" bigint NOT NULL,
+	"payment_method" text NOT NULL,
+	"payment_ref" text,
+	"address_snapshot" jsonb NOT NULL,
+	"tracking_number" text,
+	"points_earned" bigint DEFAULT 0 NOT NULL,
+	"version" integer DEFAULT 0 NOT NULL,
+	"pay_by" timestamp(3) with time zone NOT NULL,
+	"paid_at" timestamp(3) with time zone,
+	"created_at" timestamp(3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	"updated_at" timestamp(3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	CONSTRAINT "orders_number_unique" UNIQUE("number")
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"ref" text PRIMARY KEY NOT NULL,
+	"checkout_id" uuid NOT NULL,
+	"buyer_id" uuid NOT NULL,
+	"method" text NOT NULL,
+	"amount_cents" bigint NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"page_url" text,
+	"checked_at" timestamp(3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT clock_timestamp() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "refunds" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"ref" text NOT NULL,
+	"payment_ref" text NOT NULL,
+	"order_id" uuid,
+	"buyer_id" uuid NOT NULL,
+	"amount_cents" bigint NOT NULL,
+	"failures" integer DEFAULT 0 NOT NULL,
+	"last_error" text,
+	"next_try_at" timestamp(3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	"returned_at" timestamp(3) with time zone,
+	"created_at" timestamp(3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	CONSTRAINT "refunds_ref_unique" UNIQUE("ref"),
+	CONSTRAINT "refunds_orderId_unique" UNIQUE("order_id")
+);
+--> statement-breakpoint
 CREATE TABLE "repairs" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"requester_id" uuid NOT NULL,
@@ -340,6 +403,14 @@ ALTER TABLE "offer_settlements" ADD CONSTRAINT "offer_settlements_offer_id_offer
 ALTER TABLE "offers" ADD CONSTRAINT "offers_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_category_id_categories_id_fk" FOREIGN KEY ("category_id") REFERENCES "public"."categories"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_payment_ref_payments_ref_fk" FOREIGN KEY ("payment_ref") REFERENCES "public"."payments"("ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "repairs" ADD CONSTRAINT "repairs_requester_id_users_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "repairs" ADD CONSTRAINT "repairs_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "repairs" ADD CONSTRAINT "repairs_category_id_categories_id_fk" FOREIGN KEY ("category_id") REFERENCES "public"."categories"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -380,6 +451,15 @@ CREATE INDEX "offers_store_id_updated_at_id_index" ON "offers" USING btree ("sto
 CREATE INDEX "offers_store_id_stage_updated_at_id_index" ON "offers" USING btree ("store_id","stage","updated_at","id");--> statement-breakpoint
 CREATE INDEX "offers_store_id_status_updated_at_id_index" ON "offers" USING btree ("store_id","status","updated_at","id");--> statement-breakpoint
 CREATE INDEX "offers_answered" ON "offers" USING btree ("store_id","answered_at","created_at") WHERE "offers"."answered_at" is not null;--> statement-breakpoint
+CREATE INDEX "orders_checkout_id_index" ON "orders" USING btree ("checkout_id");--> statement-breakpoint
+CREATE INDEX "orders_buyer_id_created_at_id_index" ON "orders" USING btree ("buyer_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_store_id_created_at_id_index" ON "orders" USING btree ("store_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_store_id_status_created_at_id_index" ON "orders" USING btree ("store_id","status","created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_status_created_at_id_index" ON "orders" USING btree ("status","created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_created_at_id_index" ON "orders" USING btree ("created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "payments_one_live" ON "payments" USING btree ("checkout_id") WHERE "payments"."status" in ('open', 'processing');--> statement-breakpoint
+CREATE INDEX "payments_buyer_id_index" ON "payments" USING btree ("buyer_id");--> statement-breakpoint
+CREATE INDEX "refunds_pending" ON "refunds" USING btree ("created_at","id") WHERE "refunds"."returned_at" is null;--> statement-breakpoint
 CREATE INDEX "repairs_requester_id_updated_at_id_index" ON "repairs" USING btree ("requester_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "repairs_store_id_updated_at_id_index" ON "repairs" USING btree ("store_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "repairs_store_id_status_updated_at_id_index" ON "repairs" USING btree ("store_id","status","updated_at","id");--> statement-breakpoint

@@ -6,6 +6,8 @@ import { endExpiredSessions } from '../modules/accounts/sessions';
 import { deliverUpdate } from '../modules/admin/updates';
 import { eraseDeletedAccounts } from '../modules/erasure/erase';
 import { removePhotoFiles, sweepUnattachedPhotos } from '../modules/media/photos';
+import { retryDueRefunds } from '../modules/orders/refunds';
+import { sweepUnpaidOrders } from '../modules/orders/sweep';
 
 export const jobs: Job[] = [
   deliverUpdate,
@@ -15,5 +17,7 @@ export const jobs: Job[] = [
   forgetOldKeys,
   mailResetLink,
   removePhotoFiles,
+  retryDueRefunds,
   sweepUnattachedPhotos,
+  sweepUnpaidOrders,
 ];

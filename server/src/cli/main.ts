@@ -13,13 +13,17 @@ async function demo(): Promise<void> {
   const { seedDemo } = await import('../demo/seed');
   const { folderMailer } = await import('../demo/folderMailer');
   const { localIdentity, startLocalIssuer } = await import('../demo/localIdentity');
+  const { paymentSandbox } = await import('../demo/sandbox/paymentSandbox');
   const settings = readSettings(process.env);
+  const sandbox = paymentSandbox(join(settings.DATA_DIR, 'payments'));
   const mailFolder = join(settings.DATA_DIR, 'mail');
   const server = await startServer(settings, {
     standIns: {
       identity: localIdentity((await startLocalIssuer()).url),
       mailer: folderMailer(mailFolder),
+      payments: sandbox.provider,
     },
+    mount: sandbox.mount,
     async prepare(context) {
       if ((await seedDemo(context)) === 'realData') {
         throw new StartupError(

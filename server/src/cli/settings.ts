@@ -56,6 +56,14 @@ const variables = z.object({
   S3_SECRET_ACCESS_KEY: z.string().optional(),
   S3_REGION: z.string().default('us-east-1'),
 
+  HYPERSWITCH_URL: webUrl.optional(),
+  HYPERSWITCH_API_KEY: z.string().optional(),
+  HYPERSWITCH_WEBHOOK_KEY: z.string().optional(),
+  HYPERSWITCH_PROFILE_ID: z.string().optional(),
+  HYPERSWITCH_WALLET_TYPES: listOf(
+    z.string().regex(/^[a-z\d_]+$/, 'must list payment method types, such as paypal,google_pay'),
+  ),
+
   OIDC_ISSUER_URL: webUrl
     .refine((url) => url.startsWith('https:') || isLoopback(url), 'must begin with https://')
     .optional(),
@@ -74,6 +82,7 @@ export type Settings = z.infer<typeof variables>;
 /** A service that is half set up is a mistake, not a wish to do without it. */
 const setTogether: (keyof Settings)[][] = [
   ['S3_BUCKET_URL', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'],
+  ['HYPERSWITCH_URL', 'HYPERSWITCH_API_KEY', 'HYPERSWITCH_WEBHOOK_KEY'],
   ['OIDC_ISSUER_URL', 'OIDC_CLIENT_ID', 'OIDC_NAME'],
   ['SMTP_URL', 'MAIL_FROM'],
 ];

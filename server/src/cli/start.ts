@@ -1,3 +1,4 @@
+import type { FastifyInstance } from 'fastify';
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Context } from '../core/context';
@@ -10,6 +11,7 @@ import { jobs } from './jobs';
 import { createLog } from './log';
 import { openDatabase } from './openDatabase';
 import { openFiles } from './openFiles';
+import { openPayments } from './openPayments';
 import type { Settings } from './settings';
 import { blame } from './startupError';
 
@@ -26,6 +28,8 @@ interface StartOptions {
   log?: Logger;
   /** Local counterparts, for the outside services that the settings do not name. */
   standIns?: Partial<Context>;
+  /** Adds the pages of a local counterpart. */
+  mount?: (server: FastifyInstance, context: Context) => Promise<void>;
 }
 
 export async function startServer(
@@ -34,6 +38,7 @@ export async function startServer(
     open = openDatabase,
     prepare,
     standIns,
+    mount,
     log = createLog(settings.LOG_LEVEL),
   }: StartOptions = {},
 ): Promise<RunningServer> {
@@ -49,6 +54,7 @@ export async function startServer(
     push: localPush(log),
     ...standIns,
     ...(await openAccountServices(settings)),
+    ...openPayments(settings),
     log,
     rateLimits: settings.RATE_LIMITS === 'on',
     publicUrl: () => url,
@@ -68,6 +74,7 @@ export async function startServer(
   try {
     await database.underMigrationLock(() => createQueues(context, jobs));
     await prepare?.(context);
+    await mount?.(server, context);
     const address = await server
       .listen({ port: settings.PORT, host: settings.HOST })
       .catch(blame('PORT or HOST', 'the server cannot listen there'));

@@ -11,6 +11,7 @@ import { erasureHandlers } from '../modules/erasure/routes';
 import { mediaHandlers } from '../modules/media/routes';
 import { notificationHandlers } from '../modules/notifications/routes';
 import { offerHandlers } from '../modules/offers/routes';
+import { orderHandlers } from '../modules/orders/routes';
 import { repairHandlers } from '../modules/repairs/routes';
 import { storeHandlers } from '../modules/stores/routes';
 import { supportHandlers } from '../modules/support/routes';
@@ -28,6 +29,7 @@ export const handlers: Handlers<typeof routes> = {
   ...mediaHandlers,
   ...notificationHandlers,
   ...offerHandlers,
+  ...orderHandlers,
   ...repairHandlers,
   ...storeHandlers,
   ...supportHandlers,

@@ -17,6 +17,7 @@ const openToAnyone = [
   'readPhoto',
   'readProduct',
   'readStore',
+  'receivePaymentWebhook',
   'requestPasswordReset',
   'resetPassword',
   'returnFromProvider',

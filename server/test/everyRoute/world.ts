@@ -1,4 +1,5 @@
 import { firstCategoryId, sendOffer } from '../support/offers';
+import { placeOrder } from '../support/orders';
 import { signUp, signUpAdmin, signUpOwner } from '../support/people';
 import { plainImage } from '../support/photos';
 import { addProduct } from '../support/products';
@@ -32,6 +33,7 @@ export async function buildWorld(server: TestServer) {
       imageKeys: offer.imageKeys,
     },
   });
+  const order = await placeOrder(server, shopper, owner);
   const aboutOffer = { contextType: 'offer', contextId: offer.id } as const;
   const conversation = await shopper.call('openConversation', { body: aboutOffer });
   await owner.call('sendMessage', { params: { id: conversation.id }, body: { text: secret } });
@@ -45,6 +47,7 @@ export async function buildWorld(server: TestServer) {
     media: offer.imageKeys[0],
     notifications: notification!.id,
     offers: offer.id,
+    orders: order.id,
     products: product.id,
     repairs: repair.id,
     stores: owner.storeId,
@@ -78,7 +81,15 @@ export async function buildWorld(server: TestServer) {
     records,
     fieldsFor: (path = '') => ({ ...fields, categoryId: categoryIds[path] }),
     photoBytes: await plainImage().jpeg().toBuffer(),
-    secrets: [secret, shopper.email, offer.id, ...offer.imageKeys, repair.id, conversation.id],
+    secrets: [
+      secret,
+      shopper.email,
+      offer.id,
+      ...offer.imageKeys,
+      order.id,
+      repair.id,
+      conversation.id,
+    ],
   };
 }
 export type World = Awaited<ReturnType<typeof buildWorld>>;

@@ -6,6 +6,7 @@ import app from './app';
 import auth from './auth';
 import cart from './cart';
 import chat from './chat';
+import checkout from './checkout';
 import countries from './countries';
 import deals from './deals';
 import drafts from './drafts';
@@ -17,10 +18,12 @@ import media from './media';
 import myStore from './myStore';
 import notifications from './notifications';
 import offers from './offers';
+import orders from './orders';
 import photos from './photos';
 import products from './products';
 import profile from './profile';
 import repairs from './repairs';
+import sandbox from './sandbox';
 import search from './search';
 import sell from './sell';
 import settings from './settings';
@@ -38,6 +41,7 @@ export default {
   auth,
   cart,
   chat,
+  checkout,
   countries,
   deals,
   drafts,
@@ -49,10 +53,12 @@ export default {
   myStore,
   notifications,
   offers,
+  orders,
   photos,
   products,
   profile,
   repairs,
+  sandbox,
   search,
   sell,
   settings,

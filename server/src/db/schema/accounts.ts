@@ -1,5 +1,5 @@
 import { authProviders } from '@marketplace/contract/accounts';
-import { clientKinds } from '@marketplace/contract/externalSignIn';
+import { clientKinds } from '@marketplace/contract/clients';
 import { languages } from '@marketplace/contract/languages';
 import { sql } from 'drizzle-orm';
 import { bigint, boolean, check, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';

@@ -8,6 +8,7 @@ import type { Queries } from '../../db/database';
 import { products } from '../../db/schema/catalogue';
 import { conversations } from '../../db/schema/chat';
 import { offers } from '../../db/schema/offers';
+import { orders } from '../../db/schema/orders';
 import { repairs } from '../../db/schema/repairs';
 import { stores } from '../../db/schema/stores';
 import { onlyRow } from '../../db/statements';
@@ -34,7 +35,11 @@ const findTopic: Record<ChatSubject, (db: Queries, id: string) => Promise<Topic[
       subject: deviceName(row),
     }));
   },
-  order: () => Promise.resolve([]),
+  order: (db, id) =>
+    db
+      .select({ buyerId: orders.buyerId, storeId: orders.storeId, subject: orders.number })
+      .from(orders)
+      .where(eq(orders.id, id)),
   product: (db, id) =>
     db
       .select({ storeId: products.storeId, subject: products.title })

@@ -1,0 +1,12 @@
+import type { Texts } from '../../texts';
+
+export default {
+  chooseMethod: 'Wählen Sie eine der angebotenen Zahlungsarten.',
+  emptyCart: 'Ihr Warenkorb ist leer.',
+  notEnoughStock: 'Nicht mehr alles ist vorrätig. Es wurde nichts abgebucht.',
+  onlyLeft: 'Nur noch {{stock}} vorrätig. Verringern Sie die Menge im Warenkorb.',
+  totalChanged:
+    'Ein Preis hat sich geändert oder ein Artikel ist ausverkauft. Die Summe beträgt jetzt {{total, euros}}. Es wurde nichts abgebucht.',
+  providerDown: 'Der Zahlungsdienst antwortet nicht. Versuchen Sie es gleich noch einmal.',
+  badSignature: 'Die Signatur stimmt nicht.',
+} satisfies Texts['checkout'];

@@ -1,0 +1,42 @@
+export default {
+  numbered: 'Order {{number}}',
+  soldBy: 'Sold by',
+  shipTo: 'Shipping address',
+  refundPending: 'The refund is on its way.',
+  noReceipt: 'Only an order that was paid has a receipt.',
+  status: {
+    pending_payment: 'Awaiting payment',
+    paid: 'Paid',
+    shipped: 'Shipped',
+    delivered: 'Delivered',
+    cancelled: 'Cancelled',
+    refunded: 'Refunded',
+  },
+  method: {
+    card: 'Card',
+    external_wallet: 'Outside wallet',
+    app_wallet: 'App wallet',
+  },
+  payment: {
+    processing: 'Your payment is still being processed. There is no need to pay again.',
+  },
+  notice: {
+    pay: 'Order {{number}} is paid: {{total, euros}}',
+    expire: 'Order {{number}} wasn’t paid in time and is cancelled',
+    ship: 'Order {{number}} has been shipped',
+    deliver: 'Order {{number}} has been delivered',
+    cancel: 'Order {{number}} has been cancelled',
+    refund: 'Support is refunding order {{number}}',
+    return_money: '{{total, euros}} has been refunded for order {{number}}',
+    surplus: 'You paid {{total, euros}} that no order needed. It has been refunded',
+  },
+  receipt: {
+    title: 'Receipt for order {{number}}',
+    paid: 'Paid on {{date}} · {{method}}',
+    refunded: 'Refunded in full on {{date}}',
+    item: 'Item',
+    quantity: 'Qty',
+    unitPrice: 'Unit price',
+    amount: 'Amount',
+  },
+};

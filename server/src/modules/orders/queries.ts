@@ -1,0 +1,176 @@
+import type { Page } from '@marketplace/contract/fields';
+import type { OrderMove, OrderRole, OrderStatus } from '@marketplace/contract/orderFlow';
+import type {
+  OpenPayment,
+  Order,
+  OrderLine,
+  orderRoutes,
+  OrderSummary,
+  SiblingOrder,
+} from '@marketplace/contract/orders';
+import type { RouteParts } from '@marketplace/contract/route';
+import { and, eq, getTableColumns, or, sql, type SQL } from 'drizzle-orm';
+import type { Caller } from '../../core/caller';
+import type { Context } from '../../core/context';
+import { timelineOf } from '../../core/history';
+import { byTime, pageOf, rowsPerRead } from '../../core/paging';
+import { found, notFound } from '../../core/refusal';
+import { users } from '../../db/schema/accounts';
+import { products } from '../../db/schema/catalogue';
+import { isLive, orderLines, orders, payments } from '../../db/schema/orders';
+import { stores } from '../../db/schema/stores';
+import { given, onlyRow, prepared, subquery } from '../../db/statements';
+import { storeSummaryColumns } from '../stores/stores';
+import type { OrderRow } from './engine';
+import { totalOf } from './payments';
+
+const line = sql`json_build_object(
+  'productId', ${orderLines.productId},
+  'titleSnapshot', ${orderLines.titleSnapshot},
+  'unitPriceCents', ${orderLines.unitPriceCents},
+  'quantity', ${orderLines.quantity},
+  'cover', (select ${products.photos} -> 0 from ${products} where ${products.id} = ${orderLines.productId})
+)`;
+const ofLines = sql`from ${orderLines} where ${orderLines.orderId} = ${orders.id}`;
+
+const orderColumns = {
+  ...getTableColumns(orders),
+  buyerName: users.displayName,
+  store: storeSummaryColumns,
+};
+
+const selectOrders = (which: 'id' | 'checkoutId'): DetailQuery =>
+  prepared((db) =>
+    db
+      .select({
+        ...orderColumns,
+        ownerId: stores.ownerId,
+        lines: subquery<OrderLine[]>(
+          sql`select json_agg(${line} order by ${orderLines.position}) ${ofLines}`,
+        ),
+        timeline: timelineOf<OrderMove, OrderRole>(orders.id),
+        siblings: subquery<SiblingOrder[]>(sql`
+          select coalesce(json_agg(json_build_object(
+            'id', sibling.id,
+            'number', sibling.number,
+            'storeName', (select name from ${stores} as seller where seller.id = sibling.store_id),
+            'status', sibling.status,
+            'totalCents', sibling.total_cents
+          ) order by sibling.created_at, sibling.number), '[]')
+          from ${orders} as sibling
+          where sibling.checkout_id = ${orders.checkoutId} and sibling.id <> ${orders.id}`),
+        // A payment without a page never reached the buyer.
+        liveState: subquery<OpenPayment['state'] | null>(sql`
+          select ${payments.status} from ${payments}
+          where ${payments.checkoutId} = ${orders.checkoutId} and ${isLive} and ${payments.pageUrl} is not null`),
+      })
+      .from(orders)
+      .innerJoin(users, eq(users.id, orders.buyerId))
+      .innerJoin(stores, eq(stores.id, orders.storeId))
+      .where(eq(orders[which], given('id')))
+      .orderBy(orders.createdAt, orders.number),
+  );
+
+type DetailRow = OrderRow &
+  Pick<Order, 'buyerName' | 'store' | 'lines' | 'timeline' | 'siblings'> & {
+    ownerId: string;
+    liveState: OpenPayment['state'] | null;
+  };
+type DetailQuery = (db: Context['db']) => {
+  execute: (values: { id: string }) => Promise<DetailRow[]>;
+};
+
+const selectById = selectOrders('id');
+const selectByCheckout = selectOrders('checkoutId');
+
+function orderFor(role: OrderRole, row: DetailRow): Order {
+  const unpaid = [row, ...row.siblings].filter(({ status }) => status === 'pending_payment');
+  const buyerMustPay = role === 'buyer' && row.status === 'pending_payment';
+  return {
+    ...row,
+    role,
+    firstLine: onlyRow(row.lines),
+    lineCount: row.lines.length,
+    siblings: role === 'store' ? [] : row.siblings,
+    payment: buyerMustPay
+      ? { state: row.liveState ?? 'failed', dueCents: totalOf(unpaid), payBy: row.payBy }
+      : null,
+  };
+}
+
+async function loadOrder({ db }: Context, id: string): Promise<DetailRow> {
+  return found((await selectById(db).execute({ id }))[0]);
+}
+
+export async function readOrder(context: Context, id: string, userId: string): Promise<Order> {
+  const row = await loadOrder(context, id);
+  if (userId !== row.buyerId && userId !== row.ownerId) throw notFound();
+  return orderFor(userId === row.buyerId ? 'buyer' : 'store', row);
+}
+
+/** For the back office. */
+export async function readAnyOrder(context: Context, id: string): Promise<Order> {
+  return orderFor('admin', await loadOrder(context, id));
+}
+
+/** For their buyer. */
+export async function ordersOfCheckout({ db }: Context, checkoutId: string): Promise<Order[]> {
+  const rows = await selectByCheckout(db).execute({ id: checkoutId });
+  return rows.map((row) => orderFor('buyer', row));
+}
+
+interface ListQuery {
+  status?: OrderStatus;
+  cursor?: string;
+}
+
+async function pageOfOrders(
+  { db }: Context,
+  role: OrderRole,
+  which: SQL | undefined,
+  { status, cursor }: ListQuery,
+): Promise<Page<OrderSummary>> {
+  const { after, order } = byTime(orders.createdAt, orders.id, cursor);
+  const rows = await db
+    .select({
+      ...orderColumns,
+      firstLine: subquery<OrderLine>(sql`select ${line} ${ofLines} and ${orderLines.position} = 0`),
+      lineCount: subquery<number>(sql`select count(*)::int ${ofLines}`),
+    })
+    .from(orders)
+    .innerJoin(users, eq(users.id, orders.buyerId))
+    .innerJoin(stores, eq(stores.id, orders.storeId))
+    .where(and(which, status && eq(orders.status, status), after))
+    .orderBy(...order)
+    .limit(rowsPerRead);
+  return pageOf(
+    rows.map((row) => ({ ...row, role })),
+    (row) => [row.createdAt, row.id],
+  );
+}
+
+export function listOrders(
+  context: Context,
+  { userId, storeId }: Caller,
+  { role, ...query }: RouteParts<typeof orderRoutes.listOrders>['query'],
+): Promise<Page<OrderSummary>> {
+  const ofStore = storeId === null ? sql`false` : eq(orders.storeId, storeId);
+  return pageOfOrders(
+    context,
+    role,
+    role === 'buyer' ? eq(orders.buyerId, userId) : ofStore,
+    query,
+  );
+}
+
+/** For the back office: every order, or those with this number or this buyer's email. */
+export function findOrders(
+  context: Context,
+  { q, ...query }: ListQuery & { q?: string },
+): Promise<Page<OrderSummary>> {
+  const wanted = q?.replace(/^#\s*/, '').toLowerCase();
+  if (!wanted) return pageOfOrders(context, 'admin', undefined, query);
+  const buyer = context.db.select({ id: users.id }).from(users).where(eq(users.email, wanted));
+  const matches = or(eq(orders.number, wanted), eq(orders.buyerId, buyer));
+  return pageOfOrders(context, 'admin', matches, query);
+}
