@@ -5,7 +5,7 @@ import { defineRoutes } from './route';
 /** The other party has this long to save receipts and read the last messages. */
 export const erasureAfterDays = 7;
 
-export const deletionBlockers = ['unsettledOffer', 'deviceAtShop'] as const;
+export const deletionBlockers = ['openOrder', 'refund', 'unsettledOffer', 'deviceAtShop'] as const;
 export type DeletionBlocker = (typeof deletionBlockers)[number];
 
 export const deletionOutlook = z.object({

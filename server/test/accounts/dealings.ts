@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { NewRepair } from '@marketplace/contract/repairs';
 import { apiClient } from '../support/client';
 import { firstCategoryId, offerBody } from '../support/offers';
+import { checkOut } from '../support/orders';
 import { signUp, signUpAdmin, type Person } from '../support/people';
 import { uploadPhoto } from '../support/photos';
 import { addProduct, putInCart } from '../support/products';
@@ -119,8 +120,13 @@ export async function dealInEverything(
     body: { text: theirs, imageKey: await uploadPhoto(owner) },
   });
 
+  await putInCart(customer, product.id);
+  const order = { params: { id: (await checkOut(customer, 'app_wallet')).orders[0]!.id } };
+  await owner.call('shipOrder', { ...order, body: { trackingNumber: '3S123456' } });
+  await owner.call('deliverOrder', order);
+
   await customer.call('saveToWishlist', { params: { productId: product.id } });
   await putInCart(customer, product.id);
 
-  return { customer, owner, admin, storeId, offer, repair, chat };
+  return { customer, owner, admin, storeId, offer, repair, order, chat };
 }

@@ -1,6 +1,13 @@
 import { sessionEndedCloseCode } from '@marketplace/contract/socket';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { offerBody, sendOffer } from '../support/offers';
+import {
+  checkOut,
+  checkoutBody,
+  onPaymentPage,
+  placeOrder,
+  startServerWithPayments,
+} from '../support/orders';
 import {
   fundWallet,
   password,
@@ -10,12 +17,11 @@ import {
   type Owner,
   type Person,
 } from '../support/people';
-import { addProduct } from '../support/products';
-import { startTestServer } from '../support/server';
+import { addProduct, putInCart } from '../support/products';
 import { openSocket } from '../support/socket';
 import { repairBody } from './dealings';
 
-const server = await startTestServer();
+const server = await startServerWithPayments();
 const { visitor } = server;
 const twoParties = () => Promise.all([signUp(server), signUpOwner(server)]);
 const about = ({ id }: { id: string }) => ({ params: { id } });
@@ -123,6 +129,57 @@ test('a device at the shop blocks both parties', async () => {
   await owner.call('completeRepair', repair);
   await customer.call('deleteAccount');
 });
+
+test('an open order blocks both parties', async () => {
+  const [customer, owner] = await twoParties();
+  const order = about(await placeOrder(server, customer, owner));
+  await expectBlocked([customer, owner], 'openOrder');
+  await owner.call('shipOrder', { ...order, body: { trackingNumber: '3S123456' } });
+  await expectBlocked([customer, owner], 'openOrder');
+  await owner.call('deliverOrder', order);
+  await customer.call('deleteAccount');
+});
+
+test('an unpaid order blocks both parties, and so does a refund that has not arrived', async () => {
+  const [customer, owner] = await twoParties();
+  await putInCart(customer, (await addProduct(owner)).id);
+  const { orders, paymentUrl } = await checkOut(customer, 'card');
+  const order = about(orders[0]!);
+  await expectBlocked([customer, owner], 'openOrder');
+
+  await onPaymentPage(paymentUrl, 'pay');
+  await expect
+    .poll(async () => (await customer.call('readOrder', order)).status, { timeout: 20_000 })
+    .toBe('paid');
+  vi.spyOn(server.context.payments!, 'refund').mockResolvedValueOnce({ status: 'pending' });
+  await customer.call('cancelOrder', order);
+  await expectBlocked([customer, owner], 'refund');
+});
+
+test.each(['customer', 'owner'])(
+  'of a checkout and a leaving %s, exactly one wins',
+  async (side) => {
+    for (let round = 0; round < 4; round++) {
+      const [customer, owner] = await twoParties();
+      await fundWallet(
+        server,
+        customer,
+        (await putInCart(customer, (await addProduct(owner)).id)).totalCents,
+      );
+      const body = await checkoutBody(customer, 'app_wallet');
+      const answers = await Promise.all([
+        customer.attempt('checkOut', { body }),
+        (side === 'customer' ? customer : owner).attempt('deleteAccount'),
+      ]);
+      expect(
+        answers
+          .map(({ status }) => status)
+          .sort()
+          .join(),
+      ).toMatch(/^20[01],40[19]$/);
+    }
+  },
+);
 
 test('the store is hidden at once, and no admin can bring it back', async () => {
   const owner = await signUpOwner(server);

@@ -49,7 +49,7 @@ async function expectNoTrace(person: Person, word: string) {
 }
 
 test('nothing of a customer is left, and the store keeps its side', async () => {
-  const { customer, owner, offer, repair, chat } = await dealInEverything(server, {
+  const { customer, owner, offer, repair, order, chat } = await dealInEverything(server, {
     customer: 'Zwaantje',
     owner: 'Quirijn',
   });
@@ -65,12 +65,19 @@ test('nothing of a customer is left, and the store keeps its side', async () => 
     requesterName: 'Gelöschtes Konto',
     quoteCents: 900,
   });
+  expect(await owner.call('readOrder', order)).toMatchObject({
+    status: 'delivered',
+    totalCents: 2500,
+    buyerName: 'Deleted account',
+    trackingNumber: null,
+    addressSnapshot: { name: 'Deleted account', postalCode: '', country: 'DE' },
+  });
   expect((await owner.call('listMessages', chat)).items).toMatchObject([{ text: 'Quirijn' }]);
   expect(JSON.stringify(await owner.call('listNotifications', inGerman))).toContain('Entfernt');
 });
 
 test('nothing of an owner or their store is left, and the customer keeps their side', async () => {
-  const { customer, owner, offer, chat } = await dealInEverything(server, {
+  const { customer, owner, offer, order, chat } = await dealInEverything(server, {
     customer: 'Xanthippe',
     owner: 'Wenceslas',
   });
@@ -85,6 +92,12 @@ test('nothing of an owner or their store is left, and the customer keeps their s
   expect((await customer.request('readPhoto', { params: { key: kept.imageKeys[0] } })).status).toBe(
     200,
   );
+  expect(await customer.call('readOrder', order)).toMatchObject({
+    totalCents: 2500,
+    store: { name: 'Closed store' },
+    lines: [{ titleSnapshot: 'Blue phone' }],
+  });
+  expect((await customer.request('readReceipt', order)).status).toBe(200);
   expect((await customer.call('listMessages', chat)).items).toMatchObject([{ text: 'Xanthippe' }]);
 });
 

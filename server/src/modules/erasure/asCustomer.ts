@@ -1,11 +1,26 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import type { AddressSnapshot } from '@marketplace/contract/addresses';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import { erased } from '../../core/standIns';
 import type { Transaction } from '../../core/transaction';
 import { conversations } from '../../db/schema/chat';
 import { notifications } from '../../db/schema/notifications';
 import { offers, offerSettlements } from '../../db/schema/offers';
+import { orders } from '../../db/schema/orders';
 import { repairs } from '../../db/schema/repairs';
 import { stores } from '../../db/schema/stores';
+
+const noAddress: Omit<AddressSnapshot, 'country'> = {
+  name: erased.person,
+  line1: '',
+  line2: null,
+  postalCode: '',
+  city: '',
+};
+
+/** The country stays, because the store's tax depends on it. */
+const withoutAddress = (column: PgColumn): SQL =>
+  sql`${column} || ${JSON.stringify(noAddress)}::text::jsonb`;
 
 /** Empties the deals in which the person was the customer. The store keeps statuses and amounts. */
 export async function eraseAsCustomer({ db }: Transaction, userId: string): Promise<void> {
@@ -29,6 +44,10 @@ export async function eraseAsCustomer({ db }: Transaction, userId: string): Prom
       pickupAddress: null,
     })
     .where(requested);
+  await db
+    .update(orders)
+    .set({ addressSnapshot: withoutAddress(orders.addressSnapshot), trackingNumber: null })
+    .where(eq(orders.buyerId, userId));
   await db
     .update(conversations)
     .set({ subject: erased.text })

@@ -2,6 +2,7 @@ import { eq, or, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { conversations } from '../../db/schema/chat';
 import { offers } from '../../db/schema/offers';
+import { orders } from '../../db/schema/orders';
 import { repairs } from '../../db/schema/repairs';
 import type { Party } from '../chat/parties';
 
@@ -9,6 +10,7 @@ import type { Party } from '../chat/parties';
 export const shared = {
   offers: { table: offers, customerId: offers.senderId },
   repairs: { table: repairs, customerId: repairs.requesterId },
+  orders: { table: orders, customerId: orders.buyerId },
   conversations: { table: conversations, customerId: conversations.buyerId },
 };
 

@@ -4,15 +4,17 @@ import {
   type DeletionBlocker,
   type DeletionOutlook,
 } from '@marketplace/contract/erasure';
+import { openOrderStatuses } from '@marketplace/contract/orderFlow';
 import { deviceAtShopStatuses, repairFlow } from '@marketplace/contract/repairFlow';
 import { text } from '@marketplace/contract/texts';
-import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, type SQL } from 'drizzle-orm';
 import type { Context } from '../../core/context';
 import { system } from '../../core/flowEngine';
 import { conflict } from '../../core/refusal';
 import type { Transaction } from '../../core/transaction';
 import { users } from '../../db/schema/accounts';
 import { offers } from '../../db/schema/offers';
+import { orders, refunds } from '../../db/schema/orders';
 import { repairs } from '../../db/schema/repairs';
 import { stores } from '../../db/schema/stores';
 import { secondsFromNow } from '../../db/statements';
@@ -34,7 +36,14 @@ const openRepairs = (person: Party): SQL | undefined =>
 
 /** In the order in which a deal can pass through them, so that one which moves on is still seen. */
 async function findBlockers({ db }: Context, person: Party): Promise<DeletionBlocker[]> {
+  const ordersThat = (are: SQL | undefined): Promise<number> =>
+    db.$count(orders, and(involving(person, shared.orders), are));
+  // Money that arrived too late, or twice, is owed without an order.
+  const owedToThem = and(eq(refunds.buyerId, person.userId), isNull(refunds.returnedAt));
   const counts: Record<DeletionBlocker, number> = {
+    openOrder: await ordersThat(inArray(orders.status, openOrderStatuses)),
+    refund:
+      (await ordersThat(eq(orders.refundPending, true))) + (await db.$count(refunds, owedToThem)),
     unsettledOffer: await db.$count(
       offers,
       and(involving(person, shared.offers), eq(offers.stage, 'to_settle')),

@@ -5,6 +5,7 @@ import type { Language } from '@marketplace/contract/languages';
 import { formatEuros } from '@marketplace/contract/money';
 import type { Order } from '@marketplace/contract/orders';
 import { text, type TextKey, type TextParams } from '@marketplace/contract/texts';
+import { withStandIns } from '../../core/standIns';
 import { translate } from '../../core/translate';
 import { paths } from '../../paths';
 
@@ -104,8 +105,8 @@ export async function renderReceipt(
   pdf.moveDown(2).font(fonts.strong);
   writeRow(pdf, partyColumns, [say('orders.soldBy'), say('orders.shipTo')]);
   writeRow(pdf.font(fonts.regular), partyColumns, [
-    [store.name, store.city, say(`countries.${store.country}`)].join('\n'),
-    addressLines(address, say(`countries.${address.country}`)).join('\n'),
+    [withStandIns(store.name, say), store.city, say(`countries.${store.country}`)].join('\n'),
+    withStandIns(addressLines(address, say(`countries.${address.country}`)).join('\n'), say),
   ]);
   pdf.moveDown(2);
 
