@@ -10,6 +10,8 @@ import { cartTab } from './cart/screens';
 import { homeTab } from './catalogue/screens';
 import { messagesTab } from './chat/screens';
 import { profileTab } from './profile/screens';
+import { ReturnFromCamera } from './sell/ReturnFromCamera';
+import { sellTab } from './sell/screens';
 import { tabBarFloats, TabBarGround } from './TabBarGround';
 import { TopBar } from './TopBar';
 
@@ -34,13 +36,19 @@ export const Tabs = createBottomTabNavigator({
       Platform.OS === 'web' && { height: 56 },
     ],
   },
-  layout: ({ children }) => <FollowPushes>{children}</FollowPushes>,
+  layout: ({ children }) => (
+    <FollowPushes>
+      {children}
+      <ReturnFromCamera />
+    </FollowPushes>
+  ),
   screenLayout: ({ children }) => <AboveTabBar>{children}</AboveTabBar>,
   screenListeners: { tabPress: haptics.tap },
   // In this order: Home, Messages, Sell, Cart, Profile.
   screens: {
     Home: homeTab,
     Messages: messagesTab,
+    Sell: sellTab,
     Cart: cartTab,
     Profile: profileTab,
   },
