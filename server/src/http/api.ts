@@ -6,7 +6,6 @@ import { idempotencyHeader, type Route } from '@marketplace/contract/route';
 import { routes, type RouteName } from '@marketplace/contract/routes';
 import { text, type TextKey } from '@marketplace/contract/texts';
 import type { FastifyInstance, FastifyRequest, FastifySchema, onSendHookHandler } from 'fastify';
-import { serializerCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import type { Context } from '../core/context';
 import type { Commit, Download, Redirect } from '../core/handlers';
@@ -70,6 +69,12 @@ const wordStandIns: onSendHookHandler = (request, _reply, payload, done) => {
   done(null, withStandIns(payload, inJson));
 };
 
+/** Parsing drops every field that the contract does not name. A route compiles on its first answer. */
+function serializerFor(schema: z.ZodType): (answer: unknown) => string {
+  let compiled: z.ZodType | undefined;
+  return (answer) => JSON.stringify((compiled ??= z.compile(schema)).parse(answer));
+}
+
 function addRoute(server: FastifyInstance, context: Context, name: RouteName): void {
   const route: Route = routes[name];
   // `Handlers` has tied each handler to its route's schemas, which Fastify applies below.
@@ -104,7 +109,7 @@ function addRoute(server: FastifyInstance, context: Context, name: RouteName): v
 
 /** Serves every route of the contract. */
 export async function serveApi(server: FastifyInstance, context: Context): Promise<void> {
-  server.setSerializerCompiler(serializerCompiler);
+  server.setSerializerCompiler<z.ZodType>(({ schema }) => serializerFor(schema));
   server.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (input: unknown) => {
     const { data, error } = schema.safeParse(input ?? {});
     if (!error) return { value: data };

@@ -29,7 +29,7 @@ export type SummaryRow = Pick<typeof products.$inferSelect, keyof typeof summary
 
 export function summaryOf<Row extends SummaryRow>(row: Row): Row & ProductSummary {
   const imageKeys = row.photos.map(({ key }) => key);
-  return { ...row, currency: 'EUR', imageKeys, cover: row.photos[0] ?? null };
+  return Object.assign(row, { currency: 'EUR' as const, imageKeys, cover: row.photos[0] ?? null });
 }
 
 const selectProduct = prepared((db) =>

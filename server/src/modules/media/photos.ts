@@ -7,7 +7,7 @@ import { Refusal } from '../../core/refusal';
 import { transact, type Transaction } from '../../core/transaction';
 import { photos } from '../../db/schema/media';
 import { onlyRow, secondsFromNow } from '../../db/statements';
-import { renderPhoto, type Rendition } from './render';
+import type { Rendition } from './render';
 
 export const photoColumns = {
   key: photos.key,
@@ -31,6 +31,8 @@ export async function storePhoto(
     throw new Refusal(429, text('media.tooManyUnused', { max }));
   }
 
+  // Loaded with the first upload, since libvips takes memory that a process may never need.
+  const { renderPhoto } = await import('./render');
   const { files, ...facts } = await renderPhoto(upload);
   // The row comes first: whatever a crash leaves in the store, the sweep can then find.
   const photo = await context.db
