@@ -7,6 +7,7 @@ import { users } from '../src/db/schema/accounts';
 import { stores } from '../src/db/schema/stores';
 import { eraseMessages } from '../src/modules/chat/erase';
 import { startChat, wholeThread } from './support/chat';
+import { firstCategoryId } from './support/offers';
 import { signUp, signUpAdmin, signUpOwner } from './support/people';
 import { uploadPhoto } from './support/photos';
 import { startTestServer } from './support/server';
@@ -171,4 +172,24 @@ test('a person who leaves takes their messages, photos and name along', async ()
   expect((await owner.attempt('readPhoto', { params: { key: imageKey } })).status).toBe(404);
   expect(await owner.call('countUnreadConversations')).toEqual({ buyer: 0, store: 0 });
   expect(JSON.stringify(await owner.call('listNotifications'))).not.toContain('Inès');
+});
+
+test('each shopper has their own conversation about a product, while it is on show', async () => {
+  const [first, second, owner] = await Promise.all([
+    signUp(server),
+    signUp(server),
+    signUpOwner(server),
+  ]);
+  const categoryId = await firstCategoryId(owner, 'product');
+  const product = { title: 'Lamp', categoryId, priceCents: 900, stock: 1 };
+  const about = async (active: boolean) => {
+    const { id } = await owner.call('createProduct', { body: { ...product, active } });
+    return { body: { contextType: 'product', contextId: id } } as const;
+  };
+  const shown = await about(true);
+  const mine = await first.call('openConversation', shown);
+  expect(mine).toMatchObject({ subject: 'Lamp', buyerId: first.id, storeId: owner.storeId });
+  expect((await second.call('openConversation', shown)).id).not.toBe(mine.id);
+  expect((await owner.attempt('openConversation', shown)).status).toBe(409);
+  expect((await first.attempt('openConversation', await about(false))).status).toBe(404);
 });

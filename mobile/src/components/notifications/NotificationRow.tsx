@@ -6,8 +6,7 @@ import { markNotificationRead } from '../../api/notifications';
 import { useLocale } from '../../lib/i18n';
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
-import { Stack } from '../ui/Stack';
-import { Touchable } from '../ui/Touchable';
+import { ListRow } from '../ui/ListRow';
 import { useOpenRecord } from './useOpenRecord';
 
 const icons: Record<NotificationType, IconName> = {
@@ -33,33 +32,25 @@ export const NotificationRow = memo(function NotificationRow({
 
   // The words are never cut short: an update has no screen that shows the rest.
   return (
-    <Touchable style={styles.row} onPress={open}>
-      <View style={styles.disc(read)}>
-        <Icon
-          name={icons[type]}
-          size={22}
-          color={read ? 'muted' : 'onAccent'}
-          label={read ? undefined : t('notifications.unreadMark')}
-        />
-      </View>
-      <Stack fill gap="xs">
-        <AppText bold={!read}>{text}</AppText>
-        <AppText size="small" color="muted">
-          {age(createdAt)}
-        </AppText>
-      </Stack>
-      <Icon name="chevron-forward" size={20} color="muted" />
-    </Touchable>
+    <ListRow
+      title={<AppText bold={!read}>{text}</AppText>}
+      subtitle={age(createdAt)}
+      leading={
+        <View style={styles.disc(read)}>
+          <Icon
+            name={icons[type]}
+            size={22}
+            color={read ? 'muted' : 'onAccent'}
+            label={read ? undefined : t('notifications.unreadMark')}
+          />
+        </View>
+      }
+      onPress={open}
+    />
   );
 });
 
 const styles = StyleSheet.create((theme) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: theme.space.md,
-    paddingVertical: theme.space.md,
-  },
   disc: (read: boolean) => ({
     width: theme.size.target,
     height: theme.size.target,

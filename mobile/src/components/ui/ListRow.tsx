@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from './AppText';
@@ -7,7 +7,8 @@ import { Stack } from './Stack';
 import { Touchable } from './Touchable';
 
 interface Props {
-  title: string;
+  /** A string is bold and cut off after two lines. */
+  title: string | ReactElement;
   subtitle?: string;
   /** A thumbnail, an avatar or an icon. */
   leading?: ReactNode;
@@ -30,9 +31,13 @@ export function ListRow({
     <>
       {leading}
       <Stack fill gap="xs">
-        <AppText bold numberOfLines={2}>
-          {title}
-        </AppText>
+        {typeof title === 'string' ? (
+          <AppText bold numberOfLines={2}>
+            {title}
+          </AppText>
+        ) : (
+          title
+        )}
         {subtitle && (
           <AppText size="small" color="muted" numberOfLines={2}>
             {subtitle}
