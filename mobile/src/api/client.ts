@@ -32,7 +32,10 @@ export interface Outgoing {
 /** Carries a request and rejects if no answer comes. An upload brings its own, to report progress. */
 export type Transport = (request: Outgoing) => Promise<{ status: number; text: string }>;
 
-const sendJson: Transport = async ({ url, method, headers, body, signal }) => {
+async function sendJson(
+  { url, method, headers, body, signal }: Outgoing,
+  read = (response: Response): Promise<string> => response.text(),
+): ReturnType<Transport> {
   const giveUp = new AbortController();
   const timer = setTimeout(() => giveUp.abort(), timeoutMs);
   signal?.addEventListener('abort', () => giveUp.abort());
@@ -43,11 +46,11 @@ const sendJson: Transport = async ({ url, method, headers, body, signal }) => {
       body: JSON.stringify(body),
       signal: giveUp.signal,
     });
-    return { status: response.status, text: await response.text() };
+    return { status: response.status, text: await read(response) };
   } finally {
     clearTimeout(timer);
   }
-};
+}
 
 /** Calls a route of the contract. Every failure is an `ApiError`. */
 export async function call<R extends Route>(
@@ -87,6 +90,22 @@ export async function call<R extends Route>(
   throw refusal.success
     ? new ApiError(status, refusal.data)
     : ApiError.of('errors.internal', status);
+}
+
+/** Calls a route that answers with a file. */
+export async function download<R extends Route & { download: string }>(
+  route: R,
+  input: CallInput<R>,
+): Promise<ArrayBuffer> {
+  let bytes = new ArrayBuffer(0);
+  await call(route, input, (request) =>
+    sendJson(request, async (response) => {
+      if (response.headers.get('content-type') !== route.download) return response.text();
+      bytes = await response.arrayBuffer();
+      return 'null';
+    }),
+  );
+  return bytes;
 }
 
 function parseAnswer(text: string): unknown {

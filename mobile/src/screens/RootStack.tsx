@@ -8,6 +8,7 @@ import { NotFoundScreen } from './NotFoundScreen';
 import { notificationScreens } from './notifications/screens';
 import { offerScreens } from './offers/screens';
 import { titled } from './options';
+import { orderScreens } from './orders/screens';
 import { settingsScreens } from './settings/screens';
 import { storeDetailsScreens } from './storeDetails/screens';
 import { supportScreens } from './support/screens';
@@ -36,6 +37,7 @@ export const RootStack = createNativeStackNavigator({
         ...chatScreens,
         ...notificationScreens,
         ...offerScreens,
+        ...orderScreens,
         ...settingsScreens,
         ...storeScreens,
         ...storeDetailsScreens,

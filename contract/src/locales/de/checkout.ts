@@ -9,4 +9,13 @@ export default {
     'Ein Preis hat sich geändert oder ein Artikel ist ausverkauft. Die Summe beträgt jetzt {{total, euros}}. Es wurde nichts abgebucht.',
   providerDown: 'Der Zahlungsdienst antwortet nicht. Versuchen Sie es gleich noch einmal.',
   badSignature: 'Die Signatur stimmt nicht.',
+  title: 'Kasse',
+  begin: 'Zur Kasse',
+  method: 'Zahlungsart',
+  onProviderPage: 'Auf der Seite des Zahlungsdienstes',
+  balance: 'Guthaben {{balance, euros}}',
+  pay: '{{total, euros}} bezahlen',
+  leftOut: 'Nicht verfügbar, daher nicht Teil der Bestellung',
+  severalOrders: 'Eine Zahlung, {{orders}} Bestellungen: eine pro Geschäft.',
+  seeOrders: 'Falls Sie gerade bezahlt haben, finden Sie den Kauf in Ihren Bestellungen.',
 } satisfies Texts['checkout'];

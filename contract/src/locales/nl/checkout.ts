@@ -9,4 +9,13 @@ export default {
     'Een prijs is gewijzigd of een artikel is uitverkocht. Het totaal is nu {{total, euros}}. Er is niets afgeschreven.',
   providerDown: 'De betaaldienst antwoordt niet. Probeer het zo opnieuw.',
   badSignature: 'De handtekening klopt niet.',
+  title: 'Afrekenen',
+  begin: 'Afrekenen',
+  method: 'Betaalmethode',
+  onProviderPage: 'Op de pagina van de betaaldienst',
+  balance: 'Saldo {{balance, euros}}',
+  pay: '{{total, euros}} betalen',
+  leftOut: 'Niet beschikbaar, dus geen deel van deze bestelling',
+  severalOrders: 'Eén betaling, {{orders}} bestellingen: één per winkel.',
+  seeOrders: 'Heb je net betaald? Dan staat je aankoop bij je bestellingen.',
 } satisfies Texts['checkout'];

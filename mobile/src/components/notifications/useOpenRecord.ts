@@ -10,6 +10,8 @@ export function useOpenRecord(): (record: RecordRef) => void {
       switch (kind) {
         case 'offer':
           return navigate('Offer', { id });
+        case 'order':
+          return navigate('Order', { id });
         case 'product':
           return navigate('Product', { id });
         case 'conversation':

@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 
 interface Props<Value> {
   label: string;
-  options: readonly { value: Value; label: string; meaning: string }[];
+  options: readonly { value: Value; label: string; meaning: string; disabled?: boolean }[];
   value: Value | '';
   onChange: (value: Value) => void;
   error: string | undefined;
@@ -32,6 +32,7 @@ export function ExplainedChoice<Value extends string>({
               key={option.value}
               role="radio"
               aria-checked={chosen}
+              disabled={option.disabled}
               style={styles.option(chosen)}
               onPress={() => {
                 haptics.tap();

@@ -1,17 +1,21 @@
+import { exceedsStock, linesOf } from '@marketplace/contract/cart';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useShoppingCart } from '../../api/cart';
 import { StoreGroup } from '../../components/cart/StoreGroup';
+import { Button } from '../../components/ui/Button';
 import { Fact } from '../../components/ui/FactsBox';
 import { Screen } from '../../components/ui/Screen';
 import { RowsSkeleton } from '../../components/ui/Skeleton';
-import { Awaiting, EmptyState } from '../../components/ui/States';
+import { Awaiting, EmptyState, OfflineReason } from '../../components/ui/States';
 import { useLocale } from '../../lib/i18n';
+import { useOnline } from '../../lib/online';
 import { useRefetchOnFocus } from '../../lib/useRefetchOnFocus';
 
 export default function CartScreen(): ReactNode {
   const { t, euros } = useLocale();
   const navigation = useNavigation();
+  const isOnline = useOnline();
   const query = useShoppingCart();
   useRefetchOnFocus(query);
   const cart = query.data;
@@ -30,7 +34,19 @@ export default function CartScreen(): ReactNode {
   }
 
   return (
-    <Screen footer={<Fact bold label={t('cart.total')} value={euros(cart.totalCents)} />}>
+    <Screen
+      footer={
+        <>
+          <Fact bold label={t('cart.total')} value={euros(cart.totalCents)} />
+          <Button
+            label={t('checkout.begin')}
+            disabled={!isOnline || cart.totalCents === 0 || linesOf(cart).some(exceedsStock)}
+            onPress={() => navigation.navigate('Checkout')}
+          />
+          <OfflineReason />
+        </>
+      }
+    >
       {cart.groups.map((group) => (
         <StoreGroup key={group.store.id} group={group} />
       ))}

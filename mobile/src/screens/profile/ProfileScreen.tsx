@@ -19,6 +19,11 @@ export default function ProfileScreen(): ReactNode {
       <ProfileHead account={account} />
       <ProfileLinks>
         <ProfileLink
+          icon="cube-outline"
+          label={t('orders.title')}
+          onPress={() => navigate('Orders')}
+        />
+        <ProfileLink
           icon="pricetag-outline"
           label={t('offers.mine')}
           count={sent?.waiting}

@@ -2,11 +2,13 @@ import type { TextKey } from '@marketplace/contract/texts';
 import type { ComponentType } from 'react';
 import { StoreConversations } from '../../components/chat/StoreConversations';
 import { OfferInbox } from '../../components/offers/OfferInbox';
+import { StoreOrders } from '../../components/orders/StoreOrders';
 import { OwnProducts } from '../../components/productEditor/OwnProducts';
 
 /** In the order shown. */
 export const storeTabs = [
   { name: 'offers', label: 'offers.tab', Content: OfferInbox },
+  { name: 'orders', label: 'orders.title', Content: StoreOrders },
   { name: 'products', label: 'products.title', Content: OwnProducts },
   { name: 'messages', label: 'chat.title', Content: StoreConversations },
 ] as const satisfies { name: string; label: TextKey; Content: ComponentType }[];

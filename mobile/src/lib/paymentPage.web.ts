@@ -1,0 +1,1 @@
+export { visitProviderPage as visitPaymentPage } from './providerPage';

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useShoppingCart } from '../../api/cart';
+import { usePaymentMethods } from '../../api/orders';
+import { CheckoutForm } from '../../components/orders/CheckoutForm';
+import { Screen } from '../../components/ui/Screen';
+import { RowsSkeleton } from '../../components/ui/Skeleton';
+import { Awaiting, EmptyState } from '../../components/ui/States';
+import { useLocale } from '../../lib/i18n';
+
+export default function CheckoutScreen(): ReactNode {
+  const { t } = useLocale();
+  const { navigate } = useNavigation();
+  const cart = useShoppingCart();
+  const methods = usePaymentMethods();
+
+  if (!cart.data || !methods.data) {
+    return (
+      <Screen>
+        <Awaiting query={cart.data ? methods : cart} skeleton={<RowsSkeleton />} />
+      </Screen>
+    );
+  }
+  if (cart.data.groups.length > 0) return <CheckoutForm cart={cart.data} methods={methods.data} />;
+  // Also where a checkout ends whose answer was lost.
+  return (
+    <Screen>
+      <EmptyState
+        icon="cart-outline"
+        title={t('cart.empty')}
+        hint={t('checkout.seeOrders')}
+        action={{ label: t('orders.title'), onPress: () => navigate('Orders') }}
+      />
+    </Screen>
+  );
+}
