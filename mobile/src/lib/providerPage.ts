@@ -1,4 +1,5 @@
-import { phoneSignInUrl, type ClientKind } from '@marketplace/contract/externalSignIn';
+import type { ClientKind } from '@marketplace/contract/clients';
+import { phoneSignInUrl } from '@marketplace/contract/externalSignIn';
 import { openAuthSessionAsync } from 'expo-web-browser';
 
 export const clientKind: ClientKind = 'phone';

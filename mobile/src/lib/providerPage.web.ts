@@ -1,4 +1,4 @@
-import type { ClientKind } from '@marketplace/contract/externalSignIn';
+import type { ClientKind } from '@marketplace/contract/clients';
 
 export const clientKind: ClientKind = 'web';
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { ClientKind } from '@marketplace/contract/externalSignIn';
+import type { ClientKind } from '@marketplace/contract/clients';
 import { sql } from 'drizzle-orm';
 import type { MutableResponse, MutableToken } from 'oauth2-mock-server';
 import { afterAll, afterEach, expect, test } from 'vitest';
