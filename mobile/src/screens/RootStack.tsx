@@ -9,6 +9,7 @@ import { notificationScreens } from './notifications/screens';
 import { offerScreens } from './offers/screens';
 import { titled } from './options';
 import { orderScreens } from './orders/screens';
+import { repairScreens } from './repairs/screens';
 import { settingsScreens } from './settings/screens';
 import { storeDetailsScreens } from './storeDetails/screens';
 import { supportScreens } from './support/screens';
@@ -38,6 +39,7 @@ export const RootStack = createNativeStackNavigator({
         ...notificationScreens,
         ...offerScreens,
         ...orderScreens,
+        ...repairScreens,
         ...settingsScreens,
         ...storeScreens,
         ...storeDetailsScreens,

@@ -31,10 +31,11 @@ export const Tabs = createBottomTabNavigator({
     ),
     tabBarLabelPosition: 'below-icon',
     tabBarBackground: () => <TabBarGround />,
-    tabBarStyle: [
-      tabBarFloats && { position: 'absolute' },
-      Platform.OS === 'web' && { height: 56 },
-    ],
+    // An array here would turn readonly, and cost the navigator the types of its screens.
+    tabBarStyle: {
+      ...(tabBarFloats && { position: 'absolute' }),
+      ...(Platform.OS === 'web' && { height: 56 }),
+    },
   },
   layout: ({ children }) => (
     <FollowPushes>

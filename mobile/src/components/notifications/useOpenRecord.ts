@@ -12,6 +12,8 @@ export function useOpenRecord(): (record: RecordRef) => void {
           return navigate('Offer', { id });
         case 'order':
           return navigate('Order', { id });
+        case 'repair':
+          return navigate('Repair', { id });
         case 'product':
           return navigate('Product', { id });
         case 'conversation':

@@ -25,6 +25,12 @@ export default function HomeScreen(): ReactNode {
           <Stack>
             <SearchBar />
             <CategoryStrip />
+            <Button
+              kind="outline"
+              icon="construct-outline"
+              label={t('repairs.request')}
+              onPress={() => navigation.navigate('NewRepair')}
+            />
             <Row spread>
               <Heading size="heading">{t('home.featured')}</Heading>
               <Button

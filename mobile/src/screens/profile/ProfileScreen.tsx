@@ -29,6 +29,11 @@ export default function ProfileScreen(): ReactNode {
           count={sent?.waiting}
           onPress={() => navigate('MyOffers')}
         />
+        <ProfileLink
+          icon="construct-outline"
+          label={t('repairs.list')}
+          onPress={() => navigate('MyRepairs')}
+        />
         {account.storeId && (
           <ProfileLink
             icon="storefront-outline"

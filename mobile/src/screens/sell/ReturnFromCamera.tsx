@@ -9,6 +9,7 @@ export function ReturnFromCamera(): ReactNode {
   const { navigate } = useNavigation();
   const reopen = useEffectEvent((name: DraftName | undefined) => {
     if (name === 'offer') navigate('Tabs', { screen: 'Sell' });
+    if (name === 'repair') navigate('NewRepair');
   });
   useEffect(() => {
     // A photo that cannot be read any more leaves the draft as it was.

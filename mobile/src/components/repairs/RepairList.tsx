@@ -1,0 +1,51 @@
+import type { RepairParty } from '@marketplace/contract/repairFlow';
+import { deviceName, type RepairSummary } from '@marketplace/contract/repairs';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { useRepairs } from '../../api/repairs';
+import { useLocale } from '../../lib/i18n';
+import { AppText } from '../ui/AppText';
+import { Badge } from '../ui/Badge';
+import { ListRow } from '../ui/ListRow';
+import { PagedList } from '../ui/PagedList';
+import { Thumbnail } from '../ui/RemotePhoto';
+import { Row } from '../ui/Stack';
+import { otherPartyOf, standingOf } from './standing';
+
+const RepairRow = memo(function RepairRow({ repair }: { repair: RepairSummary }): ReactNode {
+  const locale = useLocale();
+  const { navigate } = useNavigation();
+  return (
+    <ListRow
+      leading={<Thumbnail photo={repair.cover} />}
+      title={deviceName(repair)}
+      subtitle={`${otherPartyOf(repair)} · ${locale.age(repair.updatedAt)}`}
+      onPress={() => navigate('Repair', { id: repair.id })}
+    >
+      <Row wrap>
+        {repair.quoteCents !== null && <AppText bold>{locale.euros(repair.quoteCents)}</AppText>}
+        <Badge {...standingOf(repair, locale)} />
+      </Row>
+    </ListRow>
+  );
+});
+
+const renderRepair = ({ item }: { item: RepairSummary }): ReactElement => (
+  <RepairRow repair={item} />
+);
+
+export function RepairList({ role }: { role: RepairParty }): ReactNode {
+  const { t } = useLocale();
+  const empty = { title: t('repairs.empty'), hint: t(`repairs.emptyHint.${role}`) };
+  return (
+    <PagedList
+      query={useRepairs(role)}
+      renderItem={renderRepair}
+      empty={{ icon: 'construct-outline', ...empty }}
+    />
+  );
+}
+
+export function StoreRepairs(): ReactNode {
+  return <RepairList role="store" />;
+}

@@ -1,0 +1,7 @@
+/** Days are `YYYY-MM-DD`. */
+export interface DayInputProps {
+  label: string;
+  value: string;
+  earliest: string;
+  onChange: (day: string) => void;
+}
