@@ -9,6 +9,7 @@ import {
   type StoreService,
 } from '@marketplace/contract/stores';
 import { and, desc, eq, gt, max, ne, sql, type SQL } from 'drizzle-orm';
+import { unionAll } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import type { Context } from '../../core/context';
 import { pageOf, readCursor, rowsPerRead } from '../../core/paging';
@@ -85,22 +86,28 @@ export async function listStores(
   return pageOf(rows, (store) => [store.country === near ? 'near' : 'elsewhere', store.slug]);
 }
 
+/** How far back "recent" looks, so that it costs the same for a person with years of offers. */
+const recentDealings = 100;
+
 export function listRecentStores(
   { db }: Context,
   service: StoreService,
   callerId: string,
 ): Promise<Store[]> {
-  const sent = db
-    .select({ storeId: offers.storeId, createdAt: offers.createdAt })
-    .from(offers)
-    .where(eq(offers.senderId, callerId))
-    .unionAll(
-      db
-        .select({ storeId: repairs.storeId, createdAt: repairs.createdAt })
-        .from(repairs)
-        .where(eq(repairs.requesterId, callerId)),
-    )
-    .as('sent');
+  const sent = unionAll(
+    db
+      .select({ storeId: offers.storeId, createdAt: offers.createdAt })
+      .from(offers)
+      .where(eq(offers.senderId, callerId))
+      .orderBy(desc(offers.updatedAt))
+      .limit(recentDealings),
+    db
+      .select({ storeId: repairs.storeId, createdAt: repairs.createdAt })
+      .from(repairs)
+      .where(eq(repairs.requesterId, callerId))
+      .orderBy(desc(repairs.updatedAt))
+      .limit(recentDealings),
+  ).as('sent');
   const dealings = db
     .select({ storeId: sent.storeId, latest: max(sent.createdAt).as('latest') })
     .from(sent)
