@@ -1,7 +1,10 @@
 import type { NewProduct, Product } from '@marketplace/contract/products';
 import { uniqueWord, type Owner } from './people';
 
-export async function addProduct(owner: Owner, details: Partial<NewProduct> = {}): Promise<Product> {
+export async function addProduct(
+  owner: Owner,
+  details: Partial<NewProduct> = {},
+): Promise<Product> {
   const categories = await owner.api.listCategories({ query: { kind: 'product' } });
   return owner.api.createProduct({
     body: {

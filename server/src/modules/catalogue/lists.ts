@@ -1,7 +1,6 @@
 import type { Page } from '@marketplace/contract/fields';
 import type { ProductQuery, ProductSort, ProductSummary } from '@marketplace/contract/products';
-import { and, asc, desc, eq, gte, lte, sql, type SQL } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
+import { and, asc, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../core/context';
 import { byTime, pageOf, readCursor, rowsPerRead, timePosition } from '../../core/paging';
@@ -10,8 +9,8 @@ import { given, preparedByShape } from '../../db/statements';
 import { onSale, summaryColumns, summaryOf, type SummaryRow } from './products';
 import { wordBeginnings } from './searchWords';
 
-/** How far down the list a search reads before it turns to the word index. */
-const rowsBeforeWordIndex = 1000;
+/** How far down the list a page is looked for, before the index of words or of prices is asked. */
+const reach = { words: 1000, price: 4000 };
 
 const pricePosition = z.tuple([z.int(), z.uuid()]);
 const orders = {
@@ -23,51 +22,61 @@ const orders = {
 /** Everything that changes the statement's text. The values are its parameters. */
 interface Shape {
   sort: ProductSort;
-  search: 'none' | 'down the list' | 'word index';
   category: boolean;
   country: boolean;
   min: boolean;
   max: boolean;
   cursor: boolean;
+  /** The condition that an index in the list's order cannot seek, and how its rows are found. */
+  sieve?: { of: keyof typeof reach; by: 'reading down' | 'own index' };
+}
+
+function onlyIf(wanted: boolean, condition: SQL | undefined): SQL | undefined {
+  return wanted ? condition : undefined;
 }
 
 const selectPage = preparedByShape((db, shape: Shape) => {
   const { by, falling } = orders[shape.sort];
-  const order = (...columns: (PgColumn | SQL)[]): SQL[] => columns.map(falling ? desc : asc);
+  const { sieve } = shape;
   const beyond = sql.raw(falling ? '<' : '>');
-  const onlyIf = (wanted: boolean, condition: SQL): SQL | undefined =>
-    wanted ? condition : undefined;
-  const filtered = and(
+  const inOrder = sql.raw(falling ? 'order by sorted desc, id desc' : 'order by sorted, id');
+
+  // These name their columns bare, so that they apply to the table and to a subquery alike.
+  const sieves = {
+    words: sql`search_words @@ ${given('words')}::tsquery`,
+    price: and(
+      onlyIf(shape.min, sql`price_cents >= ${given('minCents')}`),
+      onlyIf(shape.max, sql`price_cents <= ${given('maxCents')}`),
+    ),
+  };
+  const sought = and(
     onSale,
     onlyIf(shape.category, eq(products.categoryId, given('categoryId'))),
     onlyIf(shape.country, eq(products.storeCountry, given('country'))),
-    onlyIf(shape.min, gte(products.priceCents, given('minCents'))),
-    onlyIf(shape.max, lte(products.priceCents, given('maxCents'))),
+    onlyIf(sieve?.of !== 'price', sieves.price),
     onlyIf(
       shape.cursor,
       sql`(${products[by]}, ${products.id}) ${beyond} (${given('lastValue')}, ${given('lastId')})`,
     ),
   );
+  const listed = sql`select id, ${products[by]} as sorted, price_cents, search_words
+    from ${products} where ${sought}`;
 
-  // A limit that is a parameter would hide from the planner how little it has to read.
-  const firstRows = (rows: SQL, count: number): SQL =>
-    sql`${rows} order by ${sql.join(order(sql`sorted`, sql`id`), sql`, `)} limit ${sql.raw(`${count}`)}`;
-  const listed = sql`select ${products.id} as id, ${products[by]} as sorted, search_words
-    from ${products} where ${filtered}`;
-  const matches = sql`search_words @@ ${given('words')}::tsquery`;
-  const candidates = {
-    none: sql`(${listed}) as candidates`,
-    'down the list': sql`(${firstRows(listed, rowsBeforeWordIndex)}) as candidates where ${matches}`,
-    // The offset keeps the planner from walking the whole list in order instead.
-    'word index': sql`(${listed} and ${matches} offset 0) as candidates`,
-  }[shape.search];
-  const ids = firstRows(sql`select id from ${candidates}`, rowsPerRead);
+  // The planner cannot see into `(select n)`, so it reads in index order. `offset 0` stops that.
+  let candidates = sql`(${listed}) as candidates`;
+  if (sieve?.by === 'reading down') {
+    const depth = sql.raw(`(select ${reach[sieve.of]})`);
+    candidates = sql`(${listed} ${inOrder} limit ${depth}) as candidates where ${sieves[sieve.of]}`;
+  } else if (sieve) {
+    candidates = sql`(${listed} and ${sieves[sieve.of]} offset 0) as candidates`;
+  }
+  const ids = sql`select id from ${candidates} ${inOrder} limit ${sql.raw(`${rowsPerRead}`)}`;
 
   return db
     .select(summaryColumns)
     .from(products)
     .where(sql`${products.id} = any(array(${ids}))`)
-    .orderBy(...order(products[by], products.id));
+    .orderBy(...[products[by], products.id].map(falling ? desc : asc));
 });
 
 export async function listProducts(
@@ -76,22 +85,24 @@ export async function listProducts(
 ): Promise<Page<ProductSummary>> {
   const { by, position } = orders[sort];
   const [lastValue, lastId] = cursor ? readCursor<unknown[]>(cursor, position) : [];
-  const words = q && wordBeginnings(q);
-  const read = (search: Shape['search']): Promise<SummaryRow[]> =>
-    selectPage(db, {
-      sort,
-      search,
-      category: filters.categoryId !== undefined,
-      country: filters.country !== undefined,
-      min: filters.minCents !== undefined,
-      max: filters.maxCents !== undefined,
-      cursor: Boolean(cursor),
-    }).execute({ ...filters, words, lastValue, lastId });
+  const values = { ...filters, words: q && wordBeginnings(q), lastValue, lastId };
+  const shape = {
+    sort,
+    category: filters.categoryId !== undefined,
+    country: filters.country !== undefined,
+    min: filters.minCents !== undefined,
+    max: filters.maxCents !== undefined,
+    cursor: Boolean(cursor),
+  };
+  const read = (sieve: Shape['sieve']): Promise<SummaryRow[]> =>
+    selectPage(db, { ...shape, sieve }).execute(values);
 
-  // A common word fills a page from the top of the list, and a rare one has few entries in the
-  // word index. Either way the work does not grow with the catalogue.
-  let rows = await read(q ? 'down the list' : 'none');
-  if (q && rows.length < rowsPerRead) rows = await read('word index');
+  // What many products match fills a page from the top of the list, and what few match has few
+  // entries in its own index. Either way, little more is read as the catalogue grows.
+  const sievesPrice = (shape.min || shape.max) && by !== 'priceCents';
+  const of = q ? 'words' : sievesPrice ? 'price' : undefined;
+  let rows = await read(of && { of, by: 'reading down' });
+  if (of && rows.length < rowsPerRead) rows = await read({ of, by: 'own index' });
   return pageOf(rows.map(summaryOf), (product) => [product[by], product.id]);
 }
 
