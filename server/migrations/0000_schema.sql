@@ -426,13 +426,13 @@ CREATE INDEX "admin_actions_created_at_id_index" ON "admin_actions" USING btree 
 CREATE INDEX "admin_actions_user_id_index" ON "admin_actions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "products_store_id_created_at_id_index" ON "products" USING btree ("store_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "products_by_time" ON "products" USING btree ("created_at","id","price_cents") WHERE "products"."active" and "products"."store_status" = 'verified';--> statement-breakpoint
-CREATE INDEX "products_by_price" ON "products" USING btree ("price_cents","id") WHERE "products"."active" and "products"."store_status" = 'verified';--> statement-breakpoint
+CREATE INDEX "products_by_price" ON "products" USING btree ("price_cents","id","created_at") WHERE "products"."active" and "products"."store_status" = 'verified';--> statement-breakpoint
 CREATE INDEX "products_category_by_time" ON "products" USING btree ("category_id","created_at","id","price_cents") WHERE "products"."active" and "products"."store_status" = 'verified';--> statement-breakpoint
-CREATE INDEX "products_category_by_price" ON "products" USING btree ("category_id","price_cents","id") WHERE "products"."active" and "products"."store_status" = 'verified';--> statement-breakpoint
+CREATE INDEX "products_category_by_price" ON "products" USING btree ("category_id","price_cents","id","created_at") WHERE "products"."active" and "products"."store_status" = 'verified';--> statement-breakpoint
 CREATE INDEX "products_country_by_time" ON "products" USING btree ("store_country","created_at","id","price_cents") WHERE "products"."active" and "products"."store_status" = 'verified';--> statement-breakpoint
-CREATE INDEX "products_country_by_price" ON "products" USING btree ("store_country","price_cents","id") WHERE "products"."active" and "products"."store_status" = 'verified';--> statement-breakpoint
+CREATE INDEX "products_country_by_price" ON "products" USING btree ("store_country","price_cents","id","created_at") WHERE "products"."active" and "products"."store_status" = 'verified';--> statement-breakpoint
 CREATE INDEX "products_both_by_time" ON "products" USING btree ("category_id","store_country","created_at","id","price_cents") WHERE "products"."active" and "products"."store_status" = 'verified';--> statement-breakpoint
-CREATE INDEX "products_both_by_price" ON "products" USING btree ("category_id","store_country","price_cents","id") WHERE "products"."active" and "products"."store_status" = 'verified';--> statement-breakpoint
+CREATE INDEX "products_both_by_price" ON "products" USING btree ("category_id","store_country","price_cents","id","created_at") WHERE "products"."active" and "products"."store_status" = 'verified';--> statement-breakpoint
 CREATE INDEX "products_words" ON "products" USING gin ("search_words") WITH (fastupdate=off) WHERE "products"."active" and "products"."store_status" = 'verified';--> statement-breakpoint
 CREATE INDEX "wishlist_items_user_id_added_at_product_id_index" ON "wishlist_items" USING btree ("user_id","added_at","product_id");--> statement-breakpoint
 CREATE INDEX "conversations_buyer_id_last_message_at_id_index" ON "conversations" USING btree ("buyer_id","last_message_at","id");--> statement-breakpoint

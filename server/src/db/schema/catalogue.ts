@@ -57,15 +57,17 @@ export const products = pgTable(
 
       // One index for each set of filters in each order. None holds the stock, which changes most.
       index('products_by_time').on(createdAt, id, priceCents).where(onSale),
-      index('products_by_price').on(priceCents, id).where(onSale),
+      index('products_by_price').on(priceCents, id, createdAt).where(onSale),
       index('products_category_by_time').on(categoryId, createdAt, id, priceCents).where(onSale),
-      index('products_category_by_price').on(categoryId, priceCents, id).where(onSale),
+      index('products_category_by_price').on(categoryId, priceCents, id, createdAt).where(onSale),
       index('products_country_by_time').on(storeCountry, createdAt, id, priceCents).where(onSale),
-      index('products_country_by_price').on(storeCountry, priceCents, id).where(onSale),
+      index('products_country_by_price').on(storeCountry, priceCents, id, createdAt).where(onSale),
       index('products_both_by_time')
         .on(categoryId, storeCountry, createdAt, id, priceCents)
         .where(onSale),
-      index('products_both_by_price').on(categoryId, storeCountry, priceCents, id).where(onSale),
+      index('products_both_by_price')
+        .on(categoryId, storeCountry, priceCents, id, createdAt)
+        .where(onSale),
       // Without a pending list, which every search would have to read through.
       index('products_words')
         .using('gin', product.searchWords)
