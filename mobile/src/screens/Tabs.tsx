@@ -1,4 +1,8 @@
-import { createBottomTabNavigator, useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
+import {
+  createBottomTabNavigator,
+  useBottomTabBarHeight,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { Bell } from '../components/notifications/Bell';
@@ -20,23 +24,22 @@ function AboveTabBar({ children }: { children: ReactNode }): ReactNode {
   return <TabBarOverlap value={tabBarFloats ? height : 0}>{children}</TabBarOverlap>;
 }
 
+// Written inline, these would cost the navigator the types of its screens.
+const screenOptions: BottomTabNavigationOptions = {
+  header: ({ options }) => (
+    <TopBar options={options}>
+      <ShopActions />
+      <Bell />
+    </TopBar>
+  ),
+  tabBarLabelPosition: 'below-icon',
+  tabBarBackground: () => <TabBarGround />,
+  tabBarStyle: [tabBarFloats && { position: 'absolute' }, Platform.OS === 'web' && { height: 56 }],
+};
+
 export const Tabs = createBottomTabNavigator({
   backBehavior: 'history',
-  screenOptions: {
-    header: ({ options }) => (
-      <TopBar options={options}>
-        <ShopActions />
-        <Bell />
-      </TopBar>
-    ),
-    tabBarLabelPosition: 'below-icon',
-    tabBarBackground: () => <TabBarGround />,
-    // An array here would turn readonly, and cost the navigator the types of its screens.
-    tabBarStyle: {
-      ...(tabBarFloats && { position: 'absolute' }),
-      ...(Platform.OS === 'web' && { height: 56 }),
-    },
-  },
+  screenOptions,
   layout: ({ children }) => (
     <FollowPushes>
       {children}
