@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { done, id, idParams, page, pageQuery, timestamp } from './fields';
+import { done, id, page, pageQuery, timestamp } from './fields';
 import { recordKinds } from './records';
 import { defineRoutes } from './route';
 
@@ -7,11 +7,12 @@ export const notificationTypes = ['order', 'message', 'offer', 'repair', 'update
 export type NotificationType = (typeof notificationTypes)[number];
 
 /** What a notification or a push opens. */
-export const notificationTarget = z.object({ id, refKind: z.enum(recordKinds), refId: id });
+export const notificationTarget = z.object({ refKind: z.enum(recordKinds), refId: id });
 export type NotificationTarget = z.infer<typeof notificationTarget>;
 
 export const notification = z
   .object({
+    id,
     ...notificationTarget.shape,
     type: z.enum(notificationTypes),
     text: z.string().describe("In the reader's language"),
@@ -47,19 +48,12 @@ export const notificationRoutes = defineRoutes({
     access: 'user',
     response: z.object({ count: z.number() }),
   },
-  markNotificationRead: {
-    method: 'POST',
-    path: '/notifications/:id/read',
-    summary: 'Mark a notification as read, with the earlier ones about the same record',
-    access: 'user',
-    params: idParams,
-    response: done,
-  },
-  markAllNotificationsRead: {
+  markNotificationsRead: {
     method: 'POST',
     path: '/notifications/read',
-    summary: 'Mark every notification as read',
+    summary: 'Mark the notifications about one record as read, or all of them',
     access: 'user',
+    body: z.object({ refId: id.optional() }),
     response: done,
   },
   readPushToggles: {

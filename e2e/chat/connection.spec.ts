@@ -116,6 +116,10 @@ test('unread messages are counted and grouped, and a long thread pages', async (
   }).toPass();
   await expect.poll(() => sender.api.countUnreadConversations()).toEqual({ buyer: 0, store: 0 });
 
+  await owner.api.counterOffer({ params: { id: offer.id }, body: { priceCents: 4000 } });
+  await page.getByRole('button', { name: `Angebot: ${offer.title}`, exact: true }).click();
+  await expect.poll(() => sender.api.countUnreadNotifications()).toEqual({ count: 0 });
+
   await page.goto('/settings');
   await page.getByRole('switch', { name: 'Nachrichten' }).click();
   await expect

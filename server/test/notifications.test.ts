@@ -35,19 +35,19 @@ test('a move fills the other side’s list, in their language, though they have 
   expect(pushesTo(buyer)).toEqual([]);
 });
 
-test('only its owner reads a notification, which takes the earlier ones about that record along', async () => {
+test('a person marks their own notifications as read, about one record or all', async () => {
   const { buyer, owner, offer } = await startChat(server);
   await sendOffer(buyer, owner.storeId);
   await buyer.call('withdrawOffer', { params: { id: offer.id }, body: {} });
-  const params = { id: (await owner.call('listNotifications')).items[0]!.id };
-  expect((await buyer.attempt('markNotificationRead', { params })).status).toBe(404);
+  const body = { refId: offer.id };
+  await buyer.call('markNotificationsRead', { body });
   expect(await unreadOf(owner)).toBe(3);
 
   const otherDevice = await openSocket(server, owner);
-  await owner.call('markNotificationRead', { params });
+  await owner.call('markNotificationsRead', { body });
   await otherDevice.receives({ type: 'notification.read' });
   expect(await unreadOf(owner)).toBe(1);
-  await owner.call('markAllNotificationsRead');
+  await owner.call('markNotificationsRead');
   expect(await unreadOf(owner)).toBe(0);
 });
 

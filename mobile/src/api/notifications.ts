@@ -32,16 +32,16 @@ export function useUnreadNotifications(): number {
   return data?.count ?? 0;
 }
 
-/** Offline it stays unread, which is no reason to keep its screen from opening. */
-export function markNotificationRead(id: string): void {
-  call(notificationRoutes.markNotificationRead, { params: { id } }).then(
+/** Offline they stay unread, which is no reason to keep the record's screen from opening. */
+export function markNotificationsRead(refId: string): void {
+  call(notificationRoutes.markNotificationsRead, { body: { refId } }).then(
     refreshNotifications,
     () => undefined,
   );
 }
 
-export function useMarkAllRead(): Write<typeof notificationRoutes.markAllNotificationsRead> {
-  return useWrite(notificationRoutes.markAllNotificationsRead, {
+export function useMarkAllRead(): Write<typeof notificationRoutes.markNotificationsRead> {
+  return useWrite(notificationRoutes.markNotificationsRead, {
     onSuccess: refreshNotifications,
     onError: ({ message }) => showToast(message, 'failure'),
   });

@@ -59,6 +59,9 @@ function TabCount({ useCount }: { useCount: () => number }): ReactNode {
   );
 }
 
+// A fifth of a phone's width, less the tab's padding, is too narrow for "Nachrichten".
+const intoTabPadding = { marginHorizontal: -5, maxWidth: 120 };
+
 function TabLabel({ label, focused }: { label: TextKey; focused: boolean }): ReactNode {
   const { t } = useLocale();
   return (
@@ -68,6 +71,7 @@ function TabLabel({ label, focused }: { label: TextKey; focused: boolean }): Rea
       color={focused ? 'text' : 'muted'}
       numberOfLines={1}
       maxFontSizeMultiplier={1.2}
+      style={intoTabPadding}
     >
       {t(label)}
     </AppText>

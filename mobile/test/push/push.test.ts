@@ -79,7 +79,7 @@ test('a token waits out being offline, is replaced when it changes, and is voide
 
 test('the tap that launched the app is followed, then later pushes, but no foreign ones', () => {
   const id = '3f1d2c4b-5a69-4788-9a0b-1c2d3e4f5a6b';
-  const target = { id, refKind: 'offer', refId: id };
+  const target = { refKind: 'offer', refId: id };
   const push = (data: object) => ({ request: { content: { data } } });
   system.getLastNotificationResponse.mockReturnValueOnce({ notification: push(target) });
   const handler = jest.fn();

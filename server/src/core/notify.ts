@@ -66,7 +66,7 @@ export async function notify(tx: Transaction, userId: string, notice: Notice): P
       devices,
       text: translate(text, language),
       group: id,
-      data: { id, ...ref },
+      data: ref,
     }),
   );
 }

@@ -1,7 +1,7 @@
 import { otherSide, type Conversation, type Message } from '@marketplace/contract/chat';
 import dayjs from 'dayjs';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, ScrollView, View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { useMessages } from '../../api/chat';
 import { useLocale } from '../../lib/i18n';
@@ -78,9 +78,16 @@ export function MessageList({ conversation }: { conversation: Conversation }): R
   }
 
   if (lines.length === 0) {
-    if (!query.data) return <Awaiting query={query} skeleton={<ThreadSkeleton />} />;
     const hint = t('chat.startHint', { name });
-    return <EmptyState icon="chatbubbles-outline" title={t('chat.none')} hint={hint} />;
+    return (
+      <ScrollView keyboardShouldPersistTaps="handled">
+        {query.data ? (
+          <EmptyState icon="chatbubbles-outline" title={t('chat.none')} hint={hint} />
+        ) : (
+          <Awaiting query={query} skeleton={<ThreadSkeleton />} />
+        )}
+      </ScrollView>
+    );
   }
   // FlashList cannot be inverted, and inverting is what keeps the newest above the keyboard.
   return (

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { markNotificationRead, refreshNotifications } from '../../api/notifications';
+import { markNotificationsRead, refreshNotifications } from '../../api/notifications';
 import { pushGateway } from '../../api/push';
 import { useOpenRecord } from './useOpenRecord';
 
@@ -8,9 +8,9 @@ export function FollowPushes({ children }: { children: ReactNode }): ReactNode {
   const openRecord = useOpenRecord();
   useEffect(
     () =>
-      pushGateway.onReceive(({ target: { id, refKind, refId }, tapped }) => {
+      pushGateway.onReceive(({ target: { refKind, refId }, tapped }) => {
         if (!tapped) return refreshNotifications();
-        markNotificationRead(id);
+        markNotificationsRead(refId);
         openRecord({ kind: refKind, id: refId });
       }),
     [openRecord],

@@ -2,7 +2,7 @@ import type { Notification, NotificationType } from '@marketplace/contract/notif
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { markNotificationRead } from '../../api/notifications';
+import { markNotificationsRead } from '../../api/notifications';
 import { useLocale } from '../../lib/i18n';
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
@@ -18,7 +18,7 @@ const icons: Record<NotificationType, IconName> = {
 };
 
 export const NotificationRow = memo(function NotificationRow({
-  notification: { id, type, refKind, refId, text, read, createdAt },
+  notification: { type, refKind, refId, text, read, createdAt },
 }: {
   notification: Notification;
 }): ReactNode {
@@ -26,7 +26,7 @@ export const NotificationRow = memo(function NotificationRow({
   const openRecord = useOpenRecord();
 
   function open(): void {
-    if (!read) markNotificationRead(id);
+    if (!read) markNotificationsRead(refId);
     openRecord({ kind: refKind, id: refId });
   }
 

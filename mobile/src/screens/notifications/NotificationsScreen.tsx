@@ -39,7 +39,7 @@ export default function NotificationsScreen(): ReactNode {
                 label={t('notifications.markAll')}
                 busy={markAll.isPending}
                 disabled={!isOnline}
-                onPress={() => markAll.mutate({})}
+                onPress={() => markAll.mutate({ body: {} })}
               />
             )}
           </Stack>

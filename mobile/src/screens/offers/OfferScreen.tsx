@@ -4,6 +4,7 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import type { ReactNode } from 'react';
 import { useOffer } from '../../api/offers';
 import { DealSkeleton } from '../../components/deals/DealLayout';
+import { useMarkSeen } from '../../components/notifications/useMarkSeen';
 import { AnswerButtons } from '../../components/offers/AnswerButtons';
 import { NextOffer } from '../../components/offers/NextOffer';
 import { OfferDetail } from '../../components/offers/OfferDetail';
@@ -35,6 +36,7 @@ function footerOf(offer: Offer): ReactNode {
 
 export default function OfferScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
   const query = useOffer(route.params.id);
+  useMarkSeen(query.data?.id);
   const offer = query.data;
   return (
     <Screen key={route.params.id} width="grid" footer={offer && footerOf(offer)}>

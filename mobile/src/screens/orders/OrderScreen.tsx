@@ -2,6 +2,7 @@ import type { Order } from '@marketplace/contract/orders';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { useOrder } from '../../api/orders';
+import { useMarkSeen } from '../../components/notifications/useMarkSeen';
 import { hasButtons, OrderButtons } from '../../components/orders/OrderButtons';
 import { OrderDetail } from '../../components/orders/OrderDetail';
 import { PayAgain } from '../../components/orders/PayAgain';
@@ -19,6 +20,7 @@ export default function OrderScreen({ route }: StaticScreenProps<{ id: string }>
   const { t } = useLocale();
   const navigation = useNavigation();
   const query = useOrder(route.params.id);
+  useMarkSeen(query.data?.id);
   const order = query.data;
 
   const headerTitle = order && t('orders.numbered', { number: order.number });

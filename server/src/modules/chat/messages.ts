@@ -16,7 +16,6 @@ import { pageOf, readCursor, rowsPerRead } from '../../core/paging';
 import { conflict } from '../../core/refusal';
 import type { Transaction } from '../../core/transaction';
 import { conversations, messages } from '../../db/schema/chat';
-import { notifications } from '../../db/schema/notifications';
 import { given, onlyRow, prepared } from '../../db/statements';
 import { attachPhotos } from '../media/links';
 import { markNotificationsRead } from '../notifications/list';
@@ -94,17 +93,13 @@ export async function sendMessage(
   const reader = otherSide[role];
   const count = sequence - conversation[markerOf[reader]];
   // Only the first of a run of messages can be an answer to unread ones.
-  if (count === 1) await clearNotification(tx, senderId, conversationId);
+  if (count === 1) await markNotificationsRead(tx, senderId, conversationId);
   await notify(tx, userIds[reader], {
     type: 'message',
     about: { kind: 'conversation', id: conversationId },
     text: text('chat.notice', { name: names[role], count }),
   });
   return message;
-}
-
-function clearNotification(tx: Transaction, userId: string, conversationId: string): Promise<void> {
-  return markNotificationsRead(tx, userId, eq(notifications.refId, conversationId));
 }
 
 /** A marker never moves back, nor past the last message. */
@@ -129,7 +124,7 @@ export async function markRead(
     userIds: Object.values(userIds),
     frame: { type: 'conversation.read', conversationId, by: role, sequence: moved[marker] },
   });
-  if (moved[marker] === moved.lastSequence) await clearNotification(tx, userId, conversationId);
+  if (moved[marker] === moved.lastSequence) await markNotificationsRead(tx, userId, conversationId);
 }
 
 const position = z.tuple([readMarker.shape.sequence]);

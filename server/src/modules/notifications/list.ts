@@ -41,16 +41,16 @@ export function countUnread({ db }: Context, userId: string): Promise<{ count: n
     .then(onlyRow);
 }
 
-/** Marks all of a person's notifications as read, or those that match, on all their devices. */
+/** Marks all of a person's notifications as read, or those about one record, on all their devices. */
 export async function markNotificationsRead(
   tx: Transaction,
   userId: string,
-  which?: SQL,
+  refId?: string,
 ): Promise<void> {
   const marked = await tx.db
     .update(notifications)
     .set({ read: true })
-    .where(and(unreadBy(userId), which))
+    .where(and(unreadBy(userId), refId ? eq(notifications.refId, refId) : undefined))
     .returning({ id: notifications.id });
   if (marked.length > 0) {
     tx.publish({ type: 'frame', userIds: [userId], frame: { type: 'notification.read' } });

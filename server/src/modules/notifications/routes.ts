@@ -1,8 +1,5 @@
 import type { notificationRoutes } from '@marketplace/contract/notifications';
-import { and, eq, lte } from 'drizzle-orm';
 import type { Handlers } from '../../core/handlers';
-import { found } from '../../core/refusal';
-import { notifications } from '../../db/schema/notifications';
 import { countUnread, listNotifications, markNotificationsRead } from './list';
 import { changeToggles, readToggles, registerDevice } from './push';
 
@@ -12,21 +9,9 @@ export const notificationHandlers: Handlers<typeof notificationRoutes> = {
 
   countUnreadNotifications: ({ caller }, context) => countUnread(context, caller.userId),
 
-  markNotificationRead: ({ caller: { userId }, params, commit }) =>
+  markNotificationsRead: ({ caller, body, commit }) =>
     commit(async (tx) => {
-      const [own] = await tx.db
-        .select()
-        .from(notifications)
-        .where(and(eq(notifications.id, params.id), eq(notifications.userId, userId)));
-      const { refId, createdAt } = found(own);
-      const outdated = and(eq(notifications.refId, refId), lte(notifications.createdAt, createdAt));
-      await markNotificationsRead(tx, userId, outdated);
-      return { ok: true };
-    }),
-
-  markAllNotificationsRead: ({ caller, commit }) =>
-    commit(async (tx) => {
-      await markNotificationsRead(tx, caller.userId);
+      await markNotificationsRead(tx, caller.userId, body.refId);
       return { ok: true };
     }),
 

@@ -5,7 +5,7 @@ import type { PushSender } from './pushSender';
 export function localPush(log: Logger): PushSender {
   return {
     send(userId, { devices, group, data }) {
-      log.info({ userId, devices: devices.length, group, notificationId: data.id }, 'push');
+      log.info({ userId, devices: devices.length, group, ...data }, 'push');
       return Promise.resolve();
     },
   };
