@@ -22,7 +22,7 @@ async function mailedLink(email: string) {
   return mails.find((mail) => mail.includes(email))?.match(/http\S+/)?.[0];
 }
 
-test('check 12: an outside account has no "Change password", and back leads to Profile', async ({
+test('acceptance check 12: an outside account has no "Change password", and back leads to Profile', async ({
   people,
   open,
 }) => {
