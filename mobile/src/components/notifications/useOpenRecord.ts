@@ -24,6 +24,8 @@ export function useOpenRecord(): (record: RecordRef) => void {
           return navigate('MyStore');
         case 'account':
           return navigate('Tabs', { screen: 'Profile' }, { pop: true });
+        default:
+          return kind satisfies never;
       }
     },
     [navigate],

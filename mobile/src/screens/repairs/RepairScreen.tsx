@@ -4,6 +4,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useRepair } from '../../api/repairs';
 import { DealSkeleton } from '../../components/deals/DealLayout';
+import { useMarkSeen } from '../../components/notifications/useMarkSeen';
 import { RepairDetail } from '../../components/repairs/RepairDetail';
 import { RepairMoves } from '../../components/repairs/RepairMoves';
 import { Screen } from '../../components/ui/Screen';
@@ -15,6 +16,7 @@ function hasMoves({ status, role }: Repair): boolean {
 
 export default function RepairScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
   const query = useRepair(route.params.id);
+  useMarkSeen(query.data?.id);
   const repair = query.data;
   const moves = repair && hasMoves(repair) && <RepairMoves key={repair.status} repair={repair} />;
   return (
