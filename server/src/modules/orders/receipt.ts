@@ -38,6 +38,11 @@ const totalColumns = [
 
 type Columns = readonly { width: number; align: 'left' | 'right' }[];
 
+/** Typed text on one line, without the emoji for which the font would print boxes. */
+function printable(typed: string): string {
+  return typed.replace(/\p{Emoji_Presentation}|\ufe0f|\u200d/gu, '').replace(/\s+/g, ' ');
+}
+
 function rowHeight(pdf: Document, columns: Columns, cells: string[]): number {
   return Math.max(...cells.map((cell, index) => pdf.heightOfString(cell, columns[index]))) + gap;
 }
@@ -105,8 +110,15 @@ export async function renderReceipt(
   pdf.moveDown(2).font(fonts.strong);
   writeRow(pdf, partyColumns, [say('orders.soldBy'), say('orders.shipTo')]);
   writeRow(pdf.font(fonts.regular), partyColumns, [
-    [withStandIns(store.name, say), store.city, say(`countries.${store.country}`)].join('\n'),
-    withStandIns(addressLines(address, say(`countries.${address.country}`)).join('\n'), say),
+    [withStandIns(store.name, say), store.city, say(`countries.${store.country}`)]
+      .map(printable)
+      .join('\n'),
+    withStandIns(
+      addressLines(address, say(`countries.${address.country}`))
+        .map(printable)
+        .join('\n'),
+      say,
+    ),
   ]);
   pdf.moveDown(2);
 
@@ -121,13 +133,17 @@ export async function renderReceipt(
   }
   writeHeadings();
   for (const { titleSnapshot, quantity, unitPriceCents: price } of order.lines) {
-    const item = titleSnapshot.replace(/\s+/g, ' ');
-    const cells = [item, String(quantity), euros(price), euros(price * quantity)];
+    const cells = [
+      printable(titleSnapshot),
+      String(quantity),
+      euros(price),
+      euros(price * quantity),
+    ];
     if (turnPage(pdf, rowHeight(pdf, tableColumns, cells))) writeHeadings();
     writeRow(pdf, tableColumns, cells);
   }
 
-  turnPage(pdf, 3 * (pdf.currentLineHeight(true) + 2 * gap));
+  turnPage(pdf, 3 * (pdf.currentLineHeight(true) + gap));
   rule(pdf);
   writeRow(pdf, totalColumns, [say('cart.subtotal'), euros(order.subtotalCents)]);
   writeRow(pdf, totalColumns, [say('cart.shipping'), euros(order.shippingCents)]);
