@@ -2,6 +2,8 @@ import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished } from 'vitest';
 import { apiAt } from '../e2e/support/api';
 import { People, sendOffer, uploadPhoto } from '../e2e/support/people';
+import { addProduct } from '../e2e/support/products';
+import { someAddress } from '../server/test/support/orders';
 import { freePort } from '../scripts/support/ports.js';
 import { bucketSettings } from './support/installation';
 import { relayTo } from './support/relay';
@@ -76,4 +78,29 @@ test('mail waits for the mail server, and then goes once', async ({ installation
 
   await expect.poll(jobs).toEqual([{ state: 'completed' }]);
   expect(recipients).toEqual([email]);
+});
+
+test('without the payment provider, paying fails clearly and the order waits', async ({
+  installation,
+}) => {
+  const { url } = await installation.start({
+    HYPERSWITCH_URL: `http://127.0.0.1:${await freePort()}`,
+    HYPERSWITCH_API_KEY: 'key',
+    HYPERSWITCH_WEBHOOK_KEY: 'key',
+  });
+  const people = await installation.peopleAt(url);
+  const { api } = await people.shopper({ walletCents: 2500 });
+  const product = await addProduct(await people.owner(), { priceCents: 2500, stock: 3 });
+  await api.setCartQuantity({ params: { productId: product.id }, body: { quantity: 1 } });
+  const { id: addressId } = await api.addAddress({ body: someAddress });
+
+  const checkout = await api.checkOut({
+    body: { addressId, paymentMethod: 'card', expectedTotalCents: 2500 },
+  });
+  expect(checkout.paymentUrl).toBeUndefined();
+  expect(checkout.orders).toMatchObject([{ status: 'pending_payment' }]);
+  const params = { id: checkout.orders[0]!.id };
+  await expect(api.payOrder({ params })).rejects.toMatchObject({ status: 503 });
+  expect((await api.readAccount()).walletBalanceCents).toBe(2500);
+  expect((await api.readProduct({ params: { id: product.id } })).stock).toBe(2);
 });

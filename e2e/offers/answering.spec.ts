@@ -5,7 +5,7 @@ import { sendOffer, uploadPhoto } from '../support/people';
 import { screenshots } from '../support/screenshots';
 import { button, confirmMove, inSheet } from './buttons';
 
-test('acceptance check 7: the store counters at €40, and the sender sees it and accepts', async ({
+test('acceptance check 7: the store counters at €40, and the sender sees it and accepts @package', async ({
   people,
   open,
 }) => {

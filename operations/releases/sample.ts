@@ -38,7 +38,14 @@ export function readSample(origin: string, accounts: Account[]) {
       }
       const [conversation] = (await api.listConversations()).items;
       const messages = await api.listMessages({ params: { id: conversation!.id } });
-      return { user, offers, photoHashes, messages, wallet: await api.listWalletTransactions() };
+      return {
+        user,
+        offers,
+        photoHashes,
+        messages,
+        orders: await api.listOrders(),
+        wallet: await api.listWalletTransactions(),
+      };
     }),
   );
 }

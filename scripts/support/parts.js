@@ -26,7 +26,6 @@ async function replaceInDist(source, folder) {
  */
 async function publish(source, folder) {
   await replaceInDist(source, folder);
-  if (!existsSync(join(dist, folder))) return;
   const names = await readdir(join(dist, folder), { recursive: true });
   const compressing = names
     .filter((name) => /\.(html|js|css|json|svg|ttf|otf)$/.test(name))
@@ -68,7 +67,7 @@ async function buildWebApp() {
 }
 
 async function buildBackOffice() {
-  run('npm run build --workspace backoffice --if-present');
+  run('npm run build --workspace backoffice');
   await publish('backoffice/dist', 'admin');
 }
 

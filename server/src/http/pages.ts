@@ -2,8 +2,8 @@ import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { notFound } from '../core/refusal';
 
-// A file whose name holds its content's hash never changes.
-const hashedName = /[.-][\w-]{8,}\.\w+(\.br|\.gz)?$/;
+// Expo and Vite name the files in these folders by their content, so they never change.
+const hashedName = /^\/(_expo|assets|admin\/assets)\//;
 
 /** Serves a single-page app: its files, and its page for every other address under the prefix. */
 export async function servePages(server: FastifyInstance, root: string): Promise<void> {
