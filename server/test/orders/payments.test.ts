@@ -132,9 +132,7 @@ describe('the sweep', () => {
     await shop.sweepAfterDeadline(buyer);
     await onPaymentPage(paymentUrl, 'pay');
     await eventually(async () =>
-      expect(JSON.stringify(await buyer.call('listNotifications'))).toMatch(
-        /surplus|no order needed/,
-      ),
+      expect(JSON.stringify(await buyer.call('listNotifications'))).toMatch(/no order needed/),
     );
     await shop.expectProviderToKeep(refOf(paymentUrl), 0);
     expect(await statusesOf(buyer, orders)).toEqual(['cancelled', 'cancelled']);
@@ -216,6 +214,8 @@ describe('paying again', () => {
 });
 
 describe('refunds', () => {
+  const failing = async () => (await listFailingRefunds(shop.context, undefined)).items;
+
   async function cancelPaidOrder() {
     const { buyer, orders, paymentUrl } = await shop.checkOutBoth();
     await onPaymentPage(paymentUrl, 'pay');
@@ -253,6 +253,9 @@ describe('refunds', () => {
     const { ref, refund, retry, becomesRefunded } = await cancelPaidOrder();
     await retry();
     expect((await refund()).returnedAt).toBeNull();
+    expect(await failing()).toEqual([]);
+    await shop.db.update(refunds).set({ createdAt: longAgo }).where(eq(refunds.paymentRef, ref));
+    expect(await failing()).toMatchObject([{ paymentRef: ref, failures: 0 }]);
     const [atProvider] = books.payments.get(ref)!.refunds;
     await sendWebhook('refund_details', Object.assign(atProvider!, { status: 'succeeded' }));
     await becomesRefunded();
@@ -262,7 +265,6 @@ describe('refunds', () => {
     behaviour.refundStatus = 'failed';
     const { ref, refund, retry, becomesRefunded } = await cancelPaidOrder();
     for (let n = 0; n < refundFailures.givenUp + 3; n++) await retry();
-    const failing = async () => (await listFailingRefunds(shop.context, undefined)).items;
     expect(await failing()).toMatchObject([
       {
         amountCents: 2500,

@@ -23,12 +23,15 @@ const OrderRow = memo(function OrderRow({ order }: { order: OrderSummary }): Rea
     <ListRow
       leading={<Thumbnail isPublic photo={cover} />}
       title={others > 0 ? t('orders.andMore', { title, others }) : title}
-      subtitle={[otherPartyOf(order), date(order.createdAt), order.number].join(' · ')}
+      subtitle={`${otherPartyOf(order)} · ${date(order.createdAt)}`}
       onPress={() => navigate('Order', { id: order.id })}
     >
       <Row wrap>
         <AppText bold>{euros(order.totalCents)}</AppText>
         <Badge {...standingOf(order, locale)} />
+        <AppText size="small" color="muted">
+          #{order.number}
+        </AppText>
       </Row>
     </ListRow>
   );

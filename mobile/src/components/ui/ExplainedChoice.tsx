@@ -26,20 +26,24 @@ export function ExplainedChoice<Value extends string>({
     <FieldFrame label={label} error={error}>
       <Row wrap role="radiogroup" aria-label={label} style={styles.options}>
         {options.map((option) => {
-          const chosen = option.value === value;
+          const chosen = option.value === value && !option.disabled;
           return (
             <Touchable
               key={option.value}
               role="radio"
               aria-checked={chosen}
               disabled={option.disabled}
-              style={styles.option(chosen)}
+              style={[styles.option(chosen), option.disabled && styles.unavailable]}
               onPress={() => {
                 haptics.tap();
                 onChange(option.value);
               }}
             >
-              <AppText size="small" bold color={chosen ? 'background' : 'text'}>
+              <AppText
+                size="small"
+                bold
+                color={chosen ? 'background' : option.disabled ? 'muted' : 'text'}
+              >
                 {option.label}
               </AppText>
               <AppText size="small" color={chosen ? 'background' : 'muted'}>
@@ -55,6 +59,8 @@ export function ExplainedChoice<Value extends string>({
 
 const styles = StyleSheet.create((theme, { fontScale }) => ({
   options: { alignItems: 'stretch' },
+  // Not faded, because its line says why it cannot be chosen.
+  unavailable: { opacity: 1, borderStyle: 'dashed' },
   option: (chosen: boolean) => ({
     flexGrow: 1,
     flexBasis: fontScale > 1.3 ? '100%' : '45%',

@@ -1,7 +1,7 @@
 import type { Page } from '@marketplace/contract/fields';
 import type { FailingRefund } from '@marketplace/contract/orders';
 import { text } from '@marketplace/contract/texts';
-import { and, eq, getTableColumns, gte, isNull, lt, lte, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, isNull, lt, lte, or, sql } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import type { Context } from '../../core/context';
 import { system } from '../../core/flowEngine';
@@ -24,6 +24,8 @@ type RefundChanges = PgUpdateSetSource<typeof refunds>;
 /** The waits double from a minute, so the last automatic try comes after about a day and a half. */
 export const refundFailures = { shownToAdmins: 3, givenUp: 12 };
 const pendingRecheckSeconds = 600;
+/** A refund that the provider neither fails nor finishes is shown to admins after this long. */
+const stuckAfterSeconds = 7 * 86_400;
 
 const unreturned = isNull(refunds.returnedAt);
 
@@ -128,6 +130,10 @@ export async function listFailingRefunds(
   cursor: string | undefined,
 ): Promise<Page<FailingRefund>> {
   const { after, order } = byTime(refunds.createdAt, refunds.id, cursor, 'oldest');
+  const needsAdmin = or(
+    gte(refunds.failures, refundFailures.shownToAdmins),
+    lt(refunds.createdAt, secondsFromNow(-stuckAfterSeconds)),
+  );
   const rows = await db
     .select({
       ...getTableColumns(refunds),
@@ -137,7 +143,7 @@ export async function listFailingRefunds(
     .from(refunds)
     .innerJoin(users, eq(users.id, refunds.buyerId))
     .leftJoin(orders, eq(orders.id, refunds.orderId))
-    .where(and(unreturned, gte(refunds.failures, refundFailures.shownToAdmins), after))
+    .where(and(unreturned, needsAdmin, after))
     .orderBy(...order)
     .limit(rowsPerRead);
   return pageOf(rows, (refund) => [refund.createdAt, refund.id]);
