@@ -5,8 +5,12 @@ import { call } from './api/client';
 import { useRecord } from './api/queries';
 import { setToken, useSignedIn } from './api/session';
 import { Actions } from './pages/Actions';
+import { Order } from './pages/Order';
+import { Orders } from './pages/Orders';
 import { People } from './pages/People';
 import { Person } from './pages/Person';
+import { Refunds } from './pages/Refunds';
+import { Repairs } from './pages/Repairs';
 import { SignIn } from './pages/SignIn';
 import { Stores } from './pages/Stores';
 import { Ticket } from './pages/Ticket';
@@ -18,6 +22,9 @@ const sections = [
   { path: '/stores', name: 'Stores', page: Stores },
   { path: '/tickets', name: 'Tickets', page: Tickets },
   { path: '/people', name: 'People', page: People },
+  { path: '/orders', name: 'Orders', page: Orders },
+  { path: '/refunds', name: 'Failing refunds', page: Refunds },
+  { path: '/repairs', name: 'Open repairs', page: Repairs },
   { path: '/updates', name: 'Updates', page: Updates },
   { path: '/actions', name: 'Admin actions', page: Actions },
 ];
@@ -63,6 +70,7 @@ export function BackOffice(): ReactNode {
             {sections.map(({ path, page }) => (
               <Route key={path} path={path} component={page} />
             ))}
+            <Route path="/orders/:id">{({ id }) => <Order id={id} />}</Route>
             <Route path="/people/:id">{({ id }) => <Person id={id} />}</Route>
             <Route path="/tickets/:id">{({ id }) => <Ticket id={id} />}</Route>
             <Redirect to="/stores" replace />

@@ -1,6 +1,7 @@
 import { accountRoutes } from './accounts';
 import { addressRoutes } from './addresses';
 import { adminRoutes } from './admin';
+import { adminDealRoutes } from './adminDeals';
 import { cartRoutes } from './cart';
 import { categoryRoutes } from './categories';
 import { erasureRoutes } from './erasure';
@@ -23,6 +24,7 @@ export const routes = {
   ...accountRoutes,
   ...addressRoutes,
   ...adminRoutes,
+  ...adminDealRoutes,
   ...cartRoutes,
   ...categoryRoutes,
   ...erasureRoutes,

@@ -9,7 +9,7 @@ export type TicketStatus = (typeof ticketStatuses)[number];
 export const ticketWriters = ['user', 'support'] as const;
 export type TicketWriter = (typeof ticketWriters)[number];
 
-export const ticketSubjectLength: Range = { min: 3, max: 150 };
+export const ticketSubjectLength: Range = { min: 3, max: 200 };
 export const ticketBodyLength: Range = { min: 1, max: 4000 };
 /** A ticket is read with all its replies, so the person's own stop here. */
 export const maxTicketReplies = 100;

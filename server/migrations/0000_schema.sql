@@ -463,6 +463,7 @@ CREATE INDEX "refunds_pending" ON "refunds" USING btree ("created_at","id") WHER
 CREATE INDEX "repairs_requester_id_updated_at_id_index" ON "repairs" USING btree ("requester_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "repairs_store_id_updated_at_id_index" ON "repairs" USING btree ("store_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "repairs_store_id_status_updated_at_id_index" ON "repairs" USING btree ("store_id","status","updated_at","id");--> statement-breakpoint
+CREATE INDEX "repairs_open" ON "repairs" USING btree ("updated_at","id") WHERE "repairs"."status" in ('submitted', 'quoted', 'accepted', 'in_progress', 'ready');--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "stores_status_slug_index" ON "stores" USING btree ("status","slug");--> statement-breakpoint
 CREATE INDEX "stores_status_country_slug_index" ON "stores" USING btree ("status","country","slug");--> statement-breakpoint

@@ -32,8 +32,10 @@ type ItemOf<R extends Route> = RouteOutput<R> extends Page<infer Item> ? Item : 
 export function useList<R extends Route>(
   route: R,
   input: RouteInput<R> & { query: object },
+  options: { refetchInterval?: number } = {},
 ): UseInfiniteQueryResult<ItemOf<R>[]> {
   return useInfiniteQuery({
+    ...options,
     queryKey: [route.path, input],
     queryFn: ({ pageParam: cursor }) =>
       call(route, { ...input, query: { ...input.query, cursor } }) as Promise<Page<ItemOf<R>>>,

@@ -1,5 +1,6 @@
 import { adminRoutes, type AdminActionKind } from '@marketplace/contract/admin';
 import type { ReactNode } from 'react';
+import { Link } from 'wouter';
 import { useList } from '../api/queries';
 import { euros } from '../ui/format';
 import { Page } from '../ui/Page';
@@ -20,6 +21,14 @@ const deeds: Record<AdminActionKind, string> = {
   close_repair: 'Closed a repair',
 };
 
+const pageOfRecord: Partial<Record<AdminActionKind, string>> = {
+  answer_ticket: '/tickets',
+  close_ticket: '/tickets',
+  refund_order: '/orders',
+  retry_refund: '/orders',
+  close_order: '/orders',
+};
+
 export function Actions(): ReactNode {
   const actions = useList(adminRoutes.listAdminActions, { query: {} });
   return (
@@ -29,9 +38,13 @@ export function Actions(): ReactNode {
         empty="No admin has done anything yet."
         columns={{
           When: ({ createdAt }) => <Moment at={createdAt} />,
-          Action: ({ kind, note }) => (
+          Action: ({ kind, recordId, note }) => (
             <>
-              {deeds[kind]}
+              {pageOfRecord[kind] && recordId ? (
+                <Link href={`${pageOfRecord[kind]}/${recordId}`}>{deeds[kind]}</Link>
+              ) : (
+                deeds[kind]
+              )}
               <small className="typed">{note}</small>
             </>
           ),

@@ -11,6 +11,10 @@ interface Props<Name extends string> extends Omit<ActionFormProps<Name>, 'onDone
   children: ReactNode;
 }
 
+export const reasonForBothParties = {
+  note: { label: 'Reason', hint: 'Both parties read it.', lines: 3 },
+};
+
 /** A button that asks before it acts. */
 export function ActionDialog<Name extends string = never>(props: Props<Name>): ReactNode {
   const { opener, main, title, children, ...form } = props;

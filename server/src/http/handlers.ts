@@ -3,6 +3,7 @@ import type { Handlers } from '../core/handlers';
 import { addressHandlers } from '../modules/accounts/addresses';
 import { externalSignInHandlers } from '../modules/accounts/externalSignIn';
 import { accountHandlers } from '../modules/accounts/routes';
+import { adminDealHandlers } from '../modules/admin/dealRoutes';
 import { adminHandlers } from '../modules/admin/routes';
 import { catalogueHandlers } from '../modules/catalogue/routes';
 import { categoryHandlers } from '../modules/categories/routes';
@@ -21,6 +22,7 @@ export const handlers: Handlers<typeof routes> = {
   ...accountHandlers,
   ...addressHandlers,
   ...adminHandlers,
+  ...adminDealHandlers,
   ...catalogueHandlers,
   ...categoryHandlers,
   ...erasureHandlers,

@@ -49,6 +49,8 @@ export async function buildWorld(server: TestServer) {
     offers: offer.id,
     orders: order.id,
     products: product.id,
+    // Only a failing payment provider makes a real one.
+    refunds: crypto.randomUUID(),
     repairs: repair.id,
     stores: owner.storeId,
     tickets: ticket.id,

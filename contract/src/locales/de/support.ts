@@ -26,4 +26,6 @@ export default {
     answered: 'Beantwortet',
     closed: 'Geschlossen',
   },
+  dispute: 'Kein Geld erhalten? Support fragen',
+  disputeSubject: 'Zahlung von {{name}} für {{title}}',
 } satisfies Texts['support'];

@@ -21,4 +21,6 @@ export default {
     answered: 'Answered',
     closed: 'Closed',
   },
+  dispute: 'Not paid? Write to support',
+  disputeSubject: 'Payment from {{name}} for {{title}}',
 };

@@ -26,4 +26,6 @@ export default {
     answered: 'Réponse reçue',
     closed: 'Clôturée',
   },
+  dispute: 'Pas payé ? Écrire à l’assistance',
+  disputeSubject: 'Paiement de {{name}} pour {{title}}',
 } satisfies Texts['support'];

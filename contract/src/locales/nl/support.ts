@@ -25,4 +25,6 @@ export default {
     answered: 'Beantwoord',
     closed: 'Gesloten',
   },
+  dispute: 'Niet betaald? Schrijf naar support',
+  disputeSubject: 'Betaling van {{name}} voor {{title}}',
 } satisfies Texts['support'];

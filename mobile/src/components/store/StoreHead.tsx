@@ -14,11 +14,11 @@ export function StoreHead(): ReactNode {
   const { t } = useLocale();
   const { navigate } = useNavigation();
   const { data: store } = useOwnStore();
-  if (!store) return <Row style={styles.reserved} />;
+  if (!store) return <Row style={styles.head} />;
 
   const { name, logoKey, status } = store;
   return (
-    <Stack gap="sm">
+    <Stack gap="sm" style={styles.head}>
       <Row gap="md">
         <Avatar name={name} logoKey={logoKey} />
         <Row fill gap="xs">
@@ -51,7 +51,13 @@ export function StoreHead(): ReactNode {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  reserved: { height: theme.size.target },
+  head: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: theme.size.form,
+    minHeight: theme.size.target,
+    paddingHorizontal: theme.space.lg,
+  },
   notice: {
     padding: theme.space.md,
     borderRadius: theme.radius.box,

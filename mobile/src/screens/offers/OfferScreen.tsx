@@ -8,6 +8,7 @@ import { useMarkSeen } from '../../components/notifications/useMarkSeen';
 import { AnswerButtons } from '../../components/offers/AnswerButtons';
 import { NextOffer } from '../../components/offers/NextOffer';
 import { OfferDetail } from '../../components/offers/OfferDetail';
+import { DisputePayment } from '../../components/support/DisputePayment';
 import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { Awaiting } from '../../components/ui/States';
@@ -31,6 +32,7 @@ function footerOf(offer: Offer): ReactNode {
     return <AnswerButtons key={stage} offer={offer} />;
   }
   if (role === 'store') return <NextOffer afterId={id} />;
+  if (offer.settlement?.method === 'in_person') return <DisputePayment offer={offer} />;
   return canSendAgain(offer) && <SendAgain id={id} />;
 }
 

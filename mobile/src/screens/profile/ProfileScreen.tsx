@@ -34,14 +34,12 @@ export default function ProfileScreen(): ReactNode {
           label={t('repairs.list')}
           onPress={() => navigate('MyRepairs')}
         />
-        {account.storeId && (
-          <ProfileLink
-            icon="storefront-outline"
-            label={t('profile.myStore')}
-            count={received?.needs_reply}
-            onPress={() => navigate('MyStore')}
-          />
-        )}
+        <ProfileLink
+          icon="storefront-outline"
+          label={t('profile.myStore')}
+          count={received?.needs_reply}
+          onPress={() => navigate('MyStore')}
+        />
         <ProfileLink
           icon="wallet-outline"
           label={t('wallet.title')}

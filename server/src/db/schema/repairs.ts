@@ -1,12 +1,27 @@
 import type { AddressSnapshot } from '@marketplace/contract/addresses';
 import type { Photo } from '@marketplace/contract/media';
-import { repairStatuses } from '@marketplace/contract/repairFlow';
+import { openRepairStatuses, repairStatuses } from '@marketplace/contract/repairFlow';
 import { serviceTypes } from '@marketplace/contract/repairs';
-import { date, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { inArray, type SQL } from 'drizzle-orm';
+import {
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uuid,
+  type PgColumn,
+} from 'drizzle-orm/pg-core';
 import { centsColumn, momentOfInsert, primaryId } from '../columns';
 import { users } from './accounts';
 import { categories } from './categories';
 import { stores } from './stores';
+
+/** With its values written out, so that the partial index answers the queries that use it. */
+export function isOpenRepair(status: PgColumn): SQL {
+  return inArray(status, openRepairStatuses).inlineParams();
+}
 
 export const repairs = pgTable(
   'repairs',
@@ -42,5 +57,6 @@ export const repairs = pgTable(
     index().on(repair.requesterId, repair.updatedAt, repair.id),
     index().on(repair.storeId, repair.updatedAt, repair.id),
     index().on(repair.storeId, repair.status, repair.updatedAt, repair.id),
+    index('repairs_open').on(repair.updatedAt, repair.id).where(isOpenRepair(repair.status)),
   ],
 );

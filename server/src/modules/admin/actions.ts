@@ -17,6 +17,8 @@ export const contactColumns = {
   language: users.language,
 };
 
+export type NewAction = Omit<typeof adminActions.$inferInsert, 'adminId'>;
+
 const admins = alias(users, 'admins');
 
 function selectActions({ db }: Context, which?: SQL, order: SQL[] = []): Promise<AdminAction[]> {
@@ -39,7 +41,7 @@ function selectActions({ db }: Context, which?: SQL, order: SQL[] = []): Promise
 export async function recordAction(
   { db }: Transaction,
   admin: Caller,
-  action: Omit<typeof adminActions.$inferInsert, 'adminId'>,
+  action: NewAction,
 ): Promise<string> {
   const { id } = await db
     .insert(adminActions)

@@ -12,6 +12,7 @@ import { conflict, found } from '../../core/refusal';
 import type { Transaction } from '../../core/transaction';
 import { users } from '../../db/schema/accounts';
 import { offers } from '../../db/schema/offers';
+import { isOpenRepair, repairs } from '../../db/schema/repairs';
 import { stores } from '../../db/schema/stores';
 import { storeMatches } from '../stores/directory';
 import {
@@ -55,6 +56,13 @@ async function announceOpenDeals(tx: Transaction, store: StoreRow): Promise<void
     .where(and(eq(offers.storeId, store.id), inArray(offers.status, ['submitted', 'countered'])));
   for (const { id, senderId } of openOffers) {
     tx.publish(recordChanged({ kind: 'offer', id }, [senderId, store.ownerId]));
+  }
+  const openRepairs = await tx.db
+    .select({ id: repairs.id, requesterId: repairs.requesterId })
+    .from(repairs)
+    .where(and(eq(repairs.storeId, store.id), isOpenRepair(repairs.status)));
+  for (const { id, requesterId } of openRepairs) {
+    tx.publish(recordChanged({ kind: 'repair', id }, [requesterId, store.ownerId]));
   }
 }
 

@@ -1,4 +1,4 @@
-import type { OrderMove } from '@marketplace/contract/orderFlow';
+import type { OrderMove, OrderStatus } from '@marketplace/contract/orderFlow';
 import { eq } from 'drizzle-orm';
 import type { Mover } from '../../core/flowEngine';
 import type { Transaction } from '../../core/transaction';
@@ -34,8 +34,10 @@ export async function closeOrder(
   id: string,
   adminId: string,
   note?: string,
+  /** The move follows from this, so one that the admin did not mean is refused. */
+  seenStatus?: OrderStatus,
 ): Promise<OrderRow> {
   const [order] = await tx.db.select().from(orders).where(eq(orders.id, id));
-  const move = order?.status === 'shipped' ? 'deliver' : 'cancel';
+  const move = (seenStatus ?? order?.status) === 'shipped' ? 'deliver' : 'cancel';
   return moveOrder(tx, id, move, { userId: adminId, as: 'admin' }, { note });
 }
