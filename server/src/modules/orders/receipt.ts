@@ -11,7 +11,8 @@ import { paths } from '../../paths';
 
 type Document = PDFKit.PDFDocument;
 
-// pdfkit's own fonts lack most of Europe's letters.
+// pdfkit's own fonts lack most of Europe's letters. These copies have no layout tables, which
+// pdfkit would parse again for every document, at four times the cost of the rest.
 const fonts = {
   regular: join(paths.assets, 'fonts/Inter-Regular.ttf'),
   strong: join(paths.assets, 'fonts/Inter-SemiBold.ttf'),
@@ -40,7 +41,10 @@ type Columns = readonly { width: number; align: 'left' | 'right' }[];
 
 /** Typed text on one line, without the emoji for which the font would print boxes. */
 function printable(typed: string): string {
-  return typed.replace(/\p{Emoji_Presentation}|\ufe0f|\u200d/gu, '').replace(/\s+/g, ' ');
+  return typed
+    .normalize()
+    .replace(/\p{Emoji_Presentation}|\ufe0f|\u200d/gu, '')
+    .replace(/\s+/g, ' ');
 }
 
 function rowHeight(pdf: Document, columns: Columns, cells: string[]): number {
