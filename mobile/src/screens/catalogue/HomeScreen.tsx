@@ -4,6 +4,7 @@ import { useFeaturedProducts } from '../../api/products';
 import { ProductGrid } from '../../components/catalogue/ProductGrid';
 import { CategoryStrip } from '../../components/home/CategoryStrip';
 import { SearchBar } from '../../components/home/SearchBar';
+import { Services } from '../../components/home/Services';
 import { Heading } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
@@ -25,6 +26,7 @@ export default function HomeScreen(): ReactNode {
           <Stack>
             <SearchBar />
             <CategoryStrip />
+            <Services />
             <Button
               kind="outline"
               icon="construct-outline"
