@@ -31,7 +31,7 @@ test('a shopper searches from Home, filters, sorts, pages and clears', async ({ 
   await screenshots(page, 'suggestions');
   await page.keyboard.press('Enter');
 
-  const field = page.getByRole('textbox', { name: 'Search products' });
+  const field = page.getByRole('main').getByRole('searchbox', { name: 'Search products' });
   await field.fill(word);
   await expect(async () => {
     await page.mouse.move(200, 500);

@@ -32,6 +32,17 @@ export function useCartCount(): number {
   return useQuery({ ...cartQuery, select }).data ?? 0;
 }
 
+/** A quantity after a step, within the limits. */
+export function stepped(quantity: number, step: number): number {
+  return Math.max(quantityRange.min, Math.min(quantity + step, quantityRange.max));
+}
+
+/** As of the last tap, which a screen may not have drawn yet. */
+export function heldInCart(productId: string): number {
+  const cart = queryClient.getQueryData<Cart>(cartKey);
+  return (cart && linesOf(cart).find((line) => line.productId === productId)?.quantity) ?? 0;
+}
+
 function withQuantity({ groups }: Cart, productId: string, wanted: number): Cart {
   return priceCart(
     groups.map(({ store, lines }) => ({
@@ -91,9 +102,8 @@ export function usePutInCart(): CartChange {
   const { mutateAsync } = useSetQuantity();
   return useMutation({
     async mutationFn({ productId, quantity }) {
-      const cart = await queryClient.ensureQueryData({ ...cartQuery, networkMode: 'always' });
-      const held = linesOf(cart).find((line) => line.productId === productId)?.quantity ?? 0;
-      return mutateAsync({ productId, quantity: Math.min(held + quantity, quantityRange.max) });
+      await queryClient.ensureQueryData({ ...cartQuery, networkMode: 'always' });
+      return mutateAsync({ productId, quantity: stepped(heldInCart(productId), quantity) });
     },
   });
 }

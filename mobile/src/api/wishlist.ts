@@ -51,6 +51,8 @@ export function useSetWishlisted(): (productId: string, saved: boolean) => void 
       return before;
     },
     onError(error, { productId, saved }, before) {
+      // After a sign-out the cache is the next person's.
+      if (error.status === 401) return;
       showHeart(productId, !saved);
       queryClient.setQueryData(wishlistKey, before);
       showToast(error.message, 'failure');

@@ -2,7 +2,7 @@ import { exceedsStock, type CartLine } from '@marketplace/contract/cart';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import { useSetQuantity } from '../../api/cart';
+import { heldInCart, stepped, useSetQuantity } from '../../api/cart';
 import { useLocale } from '../../lib/i18n';
 import { useOnline } from '../../lib/online';
 import { showToast } from '../../lib/toasts';
@@ -65,7 +65,7 @@ export const CartRow = memo(function CartRow({ line }: { line: CartLine }): Reac
             title={title}
             value={quantity}
             disabled={!isOnline}
-            onChange={setQuantity}
+            onStep={(step) => setQuantity(stepped(heldInCart(productId), step))}
           />
           <AppText bold>{euros(line.unitPriceCents * quantity)}</AppText>
         </Row>

@@ -10,13 +10,13 @@ interface Props {
   /** Names what is counted, for a screen reader. */
   title: string;
   value: number;
-  onChange: (value: number) => void;
+  onStep: (step: 1 | -1) => void;
   /** At one, the minus becomes a bin that steps down to zero. */
   removes?: boolean;
   disabled?: boolean;
 }
 
-export function Stepper({ title, value, onChange, removes, disabled }: Props): ReactNode {
+export function Stepper({ title, value, onStep, removes, disabled }: Props): ReactNode {
   const { t } = useLocale();
   const isBin = removes && value === 1;
   return (
@@ -25,7 +25,7 @@ export function Stepper({ title, value, onChange, removes, disabled }: Props): R
         icon={isBin ? 'trash-outline' : 'remove'}
         label={isBin ? t('cart.remove', { title }) : t('cart.fewer')}
         disabled={disabled || (value === 1 && !removes)}
-        onPress={() => onChange(value - 1)}
+        onPress={() => onStep(-1)}
       />
       <AppText bold centered aria-live="polite" style={styles.value}>
         {value}
@@ -34,7 +34,7 @@ export function Stepper({ title, value, onChange, removes, disabled }: Props): R
         icon="add"
         label={t('cart.more')}
         disabled={disabled || value === quantityRange.max}
-        onPress={() => onChange(value + 1)}
+        onPress={() => onStep(1)}
       />
     </Row>
   );

@@ -31,7 +31,13 @@ export function BuyBar({ product }: { product: Product }): ReactNode {
       <CapNotice cappedAt={put.data} />
       <ErrorText centered>{put.error?.message}</ErrorText>
       <Row>
-        {!soldOut && <Stepper title={product.title} value={quantity} onChange={setQuantity} />}
+        {!soldOut && (
+          <Stepper
+            title={product.title}
+            value={quantity}
+            onStep={(step) => setQuantity(quantity + step)}
+          />
+        )}
         <Button
           label={t(soldOut ? 'products.soldOut' : 'cart.add')}
           disabled={soldOut || !isOnline}

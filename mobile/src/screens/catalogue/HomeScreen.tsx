@@ -27,12 +27,6 @@ export default function HomeScreen(): ReactNode {
             <SearchBar />
             <CategoryStrip />
             <Services />
-            <Button
-              kind="outline"
-              icon="construct-outline"
-              label={t('repairs.request')}
-              onPress={() => navigation.navigate('NewRepair')}
-            />
             <Row spread>
               <Heading size="heading">{t('home.featured')}</Heading>
               <Button
