@@ -37,7 +37,7 @@ test('a shopper searches from Home, filters, sorts, pages and clears', async ({ 
     await page.mouse.move(200, 500);
     await page.mouse.wheel(0, 1500);
     await expect(results.filter({ hasText: 'Lamp' })).toBeInViewport({ timeout: 300 });
-  }).toPass();
+  }).toPass({ timeout: 30_000 });
 
   await choose('Sort', 'Lowest price first');
   await expect(results.filter({ hasText: '€11.00' })).toBeInViewport();

@@ -28,7 +28,7 @@ export function useShoppingCart(): UseQueryResult<Cart> {
 
 export function useCartCount(): number {
   const select = (cart: Cart): number =>
-    linesOf(cart).reduce((count, line) => count + line.quantity, 0);
+    linesOf(cart).reduce((count, line) => count + (line.unavailable ? 0 : line.quantity), 0);
   return useQuery({ ...cartQuery, select }).data ?? 0;
 }
 

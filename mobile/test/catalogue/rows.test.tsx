@@ -14,6 +14,10 @@ jest.mock('../../src/api/client');
 jest.mock('../../src/lib/toasts');
 jest.mock('../../src/components/ui/RemotePhoto', () => ({ Thumbnail: jest.fn(() => null) }));
 jest.mock('@react-navigation/native', () => ({ useNavigation: () => ({}), useFocusEffect() {} }));
+// Metro takes the source, whose callbacks Babel turns into worklets. Jest would take the build.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
 
 const forever = { gcTime: Infinity };
 queryClient.setDefaultOptions({ queries: forever, mutations: { ...forever, retry: false } });

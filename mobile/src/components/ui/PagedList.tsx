@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { use, useState, type ReactElement, type ReactNode } from 'react';
+import { use, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { useOnline } from '../../lib/online';
@@ -44,6 +44,18 @@ export function PagedList<Item extends { id: string }>({
   const [listWidth, setListWidth] = useState(window.width);
   const [pulled, setPulled] = useState(false);
 
+  // Read here, because a query redraws only for the properties that have been read.
+  const { isPlaceholderData } = query;
+  // The old rows of a search cannot page, and the list says only once that their end was reached.
+  const endedOnOldRows = useRef(false);
+  function onEndReached(): void {
+    endedOnOldRows.current = isPlaceholderData;
+    void loadMore(query);
+  }
+  useEffect(() => {
+    if (endedOnOldRows.current) onEndReached();
+  });
+
   function refresh(): void {
     setPulled(isOnline);
     void query.refetch().finally(() => setPulled(false));
@@ -66,7 +78,7 @@ export function PagedList<Item extends { id: string }>({
           paddingHorizontal: theme.space.lg + Math.max(0, listWidth - theme.size[width]) / 2,
           paddingBottom: theme.space.lg + bottomInset,
         }}
-        onEndReached={() => void loadMore(query)}
+        onEndReached={onEndReached}
         onEndReachedThreshold={1}
         refreshing={pulled}
         // In a sheet, pulling down closes it.
