@@ -56,11 +56,24 @@ export function RepairForm({ draft }: { draft: Draft<RepairValues> }): ReactNode
         {(field) => <CategoryField kind="repair" {...bind(field)} />}
       </form.Field>
       <form.Field name="brand">
-        {(field) => <TextField label={t('repairs.form.brand')} next={model} {...bind(field)} />}
+        {(field) => (
+          <TextField
+            autoCorrect={false}
+            label={t('repairs.form.brand')}
+            next={model}
+            {...bind(field)}
+          />
+        )}
       </form.Field>
       <form.Field name="model">
         {(field) => (
-          <TextField ref={model} label={t('repairs.form.model')} next={issue} {...bind(field)} />
+          <TextField
+            ref={model}
+            autoCorrect={false}
+            label={t('repairs.form.model')}
+            next={issue}
+            {...bind(field)}
+          />
         )}
       </form.Field>
       <form.Field name="issue">
