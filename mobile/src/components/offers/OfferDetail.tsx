@@ -42,6 +42,8 @@ export function OfferDetail({ offer }: { offer: Offer }): ReactNode {
   return (
     <>
       <TurnBanner standing={standingOf(offer, locale)} sentence={sentence} />
+      {/* By now both know the item, so what is left to do comes before its photos. */}
+      {offer.stage === 'to_settle' && <Settling offer={offer} />}
       <DealLayout picture={<Gallery photos={offer.photos} />}>
         <OfferPrices offer={offer} />
         <Stack gap="sm">
@@ -55,7 +57,6 @@ export function OfferDetail({ offer }: { offer: Offer }): ReactNode {
           </FactsBox>
         )}
         <ChatButton contextType="offer" contextId={offer.id} />
-        {offer.stage === 'to_settle' && <Settling offer={offer} />}
         <Timeline
           entries={offer.timeline}
           describe={({ move, by }) => t(`offers.timeline.${move}`, { name: names[by] })}

@@ -7,7 +7,11 @@ import { Row } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
 
 export function ProfileLinks({ children }: { children: ReactNode }): ReactNode {
-  return <Row wrap>{children}</Row>;
+  return (
+    <Row wrap spread>
+      {children}
+    </Row>
+  );
 }
 
 interface Props {
@@ -18,7 +22,7 @@ interface Props {
   onPress: () => void;
 }
 
-/** Half the width, or all of it when the label needs more. */
+/** Half the width, or more when the label needs more. */
 export function ProfileLink({ icon, label, count, onPress }: Props): ReactNode {
   return (
     <Touchable onPress={onPress} style={styles.link}>
@@ -35,8 +39,8 @@ const styles = StyleSheet.create((theme) => ({
   link: {
     flexDirection: 'row',
     alignItems: 'center',
-    flexGrow: 1,
-    minWidth: '48%',
+    minWidth: '48.5%',
+    maxWidth: '100%',
     minHeight: 56,
     gap: theme.space.sm,
     paddingHorizontal: theme.space.md,

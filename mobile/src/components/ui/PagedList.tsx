@@ -72,6 +72,8 @@ export function PagedList<Item extends { id: string }>({
         keyExtractor={idOf}
         numColumns={columns}
         renderScrollComponent={Scroller}
+        // A keyboard can then scroll rows that are not buttons.
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={staysPut}
         contentContainerStyle={{
