@@ -52,7 +52,7 @@ test('the loser of a race is shown what happened', async ({ people, open }) => {
   });
 
   await confirmMove(page, 'Accept €60.00');
-  await expect(page.getByText('This has changed in the meantime')).toBeVisible();
+  await expect(page.getByText('This has changed in the meantime').first()).toBeVisible();
   await expect(page.getByText('The offer from Mila Janssen was withdrawn.')).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();
 });
