@@ -5,7 +5,7 @@ import {
   type ProductSummary,
 } from '@marketplace/contract/products';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { listKey, recordKey, refresh, showRecord } from './cache';
+import { listKey, recordKey, showRecord } from './cache';
 import { call } from './client';
 import { usePaged, useWrite, type Paged, type Write } from './hooks';
 
@@ -48,9 +48,4 @@ export function useCreateProduct(): Write<typeof productRoutes.createProduct> {
 
 export function useEditProduct(): Write<typeof productRoutes.editProduct> {
   return useWrite(productRoutes.editProduct, showsProduct);
-}
-
-/** For when stock has moved: every product, list and the cart. */
-export function refreshCatalogue(): void {
-  void refresh({ queryKey: ['product'] });
 }
