@@ -29,6 +29,6 @@ test('acceptance check 1: a new account lands on Home, with empty lists and €0
   await page.getByRole('tab', { name: 'Profile' }).click();
   await expect(page.getByText('€0.00')).toBeVisible();
   await expectEmpty('Orders', 'No orders yet');
-  await expectEmpty('My offers', 'No offers yet');
+  await expectEmpty('Offers', 'No offers yet');
   await expectEmpty('Repairs', 'No repairs yet');
 });

@@ -25,7 +25,7 @@ export default function ProfileScreen(): ReactNode {
         />
         <ProfileLink
           icon="pricetag-outline"
-          label={t('offers.mine')}
+          label={t('offers.tab')}
           count={sent?.waiting}
           onPress={() => navigate('MyOffers')}
         />
