@@ -48,7 +48,7 @@ export type Write<R extends Route, Context = unknown> = UseMutationResult<
 >;
 
 /**
- * A mutation of one route. Until it succeeds, the same input goes with the same Idempotency-Key,
+ * A mutation of one route. Until one succeeds, the same input goes with the same Idempotency-Key,
  * so a double tap or a retry after a lost answer does the thing once.
  */
 export function useWrite<R extends Route, Context = unknown>(
@@ -66,7 +66,8 @@ export function useWrite<R extends Route, Context = unknown>(
       const idempotencyKey = unconfirmedKeys.current.get(attempt) ?? randomId();
       unconfirmedKeys.current.set(attempt, idempotencyKey);
       const answer = await call(route, { idempotencyKey, ...input });
-      unconfirmedKeys.current.delete(attempt);
+      // Earlier input that comes again after this is a new wish, which its old key would swallow.
+      unconfirmedKeys.current.clear();
       return answer;
     },
   });

@@ -61,7 +61,7 @@ test('a Wi-Fi sign-in page is no answer', async () => {
   await expect(call(accountRoutes.readAccount, {})).rejects.toMatchObject({ code: 'app.noAnswer' });
 });
 
-test('a write keeps its Idempotency-Key until that input has succeeded', async () => {
+test('a write keeps its Idempotency-Key until it or a later one has succeeded', async () => {
   const client = new QueryClient({ defaultOptions: { mutations: { gcTime: Infinity } } });
   const { result } = renderHook(() => useWrite(offerRoutes.counterOffer), {
     wrapper: ({ children }) => (
@@ -72,16 +72,16 @@ test('a write keeps its Idempotency-Key until that input has succeeded', async (
     .mockRejectedValueOnce(new Error())
     .mockRejectedValueOnce(new Error())
     .mockResolvedValue(answer(200, {}));
-  for (const price of [4000, 4500, 4000, 4000]) {
+  for (const price of [4000, 4500, 4000, 4000, 4500]) {
     await act(async () => {
       await result.current.mutateAsync(counter(price)).catch(() => undefined);
       // TanStack Query tells React on the next tick.
       await new Promise((resolve) => setTimeout(resolve));
     });
   }
-  const [lost, other, retried, later] = fetch.mock.calls.map(
+  const [lost, other, retried, later, otherAgain] = fetch.mock.calls.map(
     ([, { headers }]) => headers['idempotency-key'],
   );
   expect(retried).toBe(lost);
-  expect(new Set([lost, other, later]).size).toBe(3);
+  expect(new Set([lost, other, later, otherAgain]).size).toBe(4);
 });
