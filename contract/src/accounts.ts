@@ -30,8 +30,10 @@ export const user = z
     isAdmin: z.boolean(),
     walletBalanceCents: z.number(),
     loyaltyPoints: z.number(),
+    pushTokens: z.array(z.string()).describe('Of the devices that are signed in'),
     storeId: id.nullable().describe('The store that this person owns'),
     createdAt: timestamp,
+    deletionRequestedAt: timestamp.nullable(),
   })
   .meta({ id: 'User' });
 export type User = z.infer<typeof user>;

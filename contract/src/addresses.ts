@@ -47,7 +47,9 @@ export const addressSnapshot = z
   .meta({ id: 'AddressSnapshot' });
 export type AddressSnapshot = z.infer<typeof addressSnapshot>;
 
-export const address = z.object({ id, ...addressSnapshot.shape }).meta({ id: 'Address' });
+export const address = z
+  .object({ id, userId: id, ...addressSnapshot.shape })
+  .meta({ id: 'Address' });
 export type Address = z.infer<typeof address>;
 
 /** As on an envelope. `countryName` is in the reader's language. */

@@ -12,6 +12,7 @@ export const quantityRange: Range = { min: 0, max: 999 };
 
 export const cartLine = z
   .object({
+    userId: id,
     productId: id,
     title: z.string(),
     cover: photo.nullable(),

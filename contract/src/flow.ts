@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { timestamp } from './fields';
+import { idParams, note, timestamp } from './fields';
 import type { Text } from './texts';
 
 /** One row of a flow's table: who may make a move, from where, and where it leads. */
@@ -70,3 +70,12 @@ export function timeline<const Move extends string, const Role extends string>(
     }),
   );
 }
+
+/** What the routes of all moves share. Each adds its path, and answers with the record. */
+export const moveRoute = {
+  method: 'POST',
+  access: 'user',
+  params: idParams,
+  body: z.object({ note }),
+  idempotent: true,
+} as const;

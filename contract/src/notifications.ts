@@ -13,6 +13,7 @@ export type NotificationTarget = z.infer<typeof notificationTarget>;
 export const notification = z
   .object({
     id,
+    userId: id,
     ...notificationTarget.shape,
     type: z.enum(notificationTypes),
     text: z.string().describe("In the reader's language"),

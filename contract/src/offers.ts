@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { cents, chosenId, cursor, id, idParams, note, page, timestamp, typedText } from './fields';
-import { timeline } from './flow';
+import { moveRoute, timeline } from './flow';
 import { descriptionLength, priceCentsRange, titleLength } from './limits';
 import { imageKeys, photo } from './media';
 import {
@@ -64,6 +64,7 @@ export const offerSummary = z
     store: storeSummary,
     categoryId: id,
     title: z.string(),
+    description: z.string(),
     condition: z.enum(conditions),
     askingPriceCents: z.number(),
     counterPriceCents: z.number().nullable(),
@@ -72,6 +73,7 @@ export const offerSummary = z
     cover: photo.nullable(),
     status: z.enum(offerStatuses),
     stage: z.enum(offerStages),
+    storeNote: z.string().nullable(),
     walletAllowed: z.boolean(),
     settlement: z
       .object({
@@ -90,23 +92,14 @@ export type OfferSummary = z.infer<typeof offerSummary>;
 export const offer = z
   .object({
     ...offerSummary.shape,
-    description: z.string(),
     photos: z.array(photo),
-    storeNote: z.string().nullable(),
     storeStreetAddress: z.string().nullable().describe('Given once the offer is accepted'),
     timeline: timeline(offerMoves, offerRoles),
   })
   .meta({ id: 'Offer' });
 export type Offer = z.infer<typeof offer>;
 
-const move = {
-  method: 'POST',
-  access: 'user',
-  params: idParams,
-  body: z.object({ note }),
-  response: offer,
-  idempotent: true,
-} as const;
+const move = { ...moveRoute, response: offer };
 
 export const offerRoutes = defineRoutes({
   sendOffer: {

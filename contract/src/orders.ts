@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { addressSnapshot } from './addresses';
 import { clientKinds } from './clients';
 import { chosenId, cursor, done, id, idParams, note, page, timestamp, typedText } from './fields';
-import { timeline } from './flow';
+import { moveRoute, timeline } from './flow';
 import { photo } from './media';
 import { orderMoves, orderParties, orderRoles, orderStatuses } from './orderFlow';
 import { problem } from './problems';
@@ -32,6 +32,7 @@ export type CheckoutForm = z.infer<typeof checkoutForm>;
 export const shipmentForm = z.object({ trackingNumber: typedText({ min: 1, max: 60 }), note });
 
 const orderLine = z.object({
+  orderId: id,
   productId: id,
   titleSnapshot: z.string(),
   unitPriceCents: z.number(),
@@ -59,6 +60,7 @@ export const orderSummary = z
     totalCents: z.number(),
     paymentMethod: z.enum(paymentMethods),
     paymentRef: z.string().nullable(),
+    addressSnapshot,
     trackingNumber: z.string().nullable(),
     pointsEarned: z.number(),
     paidAt: timestamp.nullable().describe('An order that was ever paid has a receipt'),
@@ -88,7 +90,6 @@ export const order = z
   .object({
     ...orderSummary.shape,
     lines: z.array(orderLine),
-    addressSnapshot,
     timeline: timeline(orderMoves, orderRoles),
     siblings: z.array(sibling).describe("The checkout's other orders. A store sees none"),
     payment: openPayment.nullable().describe('For the buyer, while the order is unpaid'),
@@ -118,14 +119,7 @@ const placedOrders = z.object({
 });
 export type PlacedOrders = z.infer<typeof placedOrders>;
 
-const move = {
-  method: 'POST',
-  access: 'user',
-  params: idParams,
-  body: z.object({ note }),
-  response: order,
-  idempotent: true,
-} as const;
+const move = { ...moveRoute, response: order };
 
 export const orderRoutes = defineRoutes({
   listPaymentMethods: {

@@ -115,7 +115,7 @@ export type ProductQuery = z.infer<typeof productQuery>;
 export const productParams = z.object({ productId: id });
 
 export const wishlistItem = z
-  .object({ productId: id, addedAt: timestamp, product: productSummary })
+  .object({ userId: id, productId: id, addedAt: timestamp, product: productSummary })
   .meta({ id: 'WishlistItem' });
 export type WishlistItem = z.infer<typeof wishlistItem>;
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { addressSnapshot } from './addresses';
 import { cents, chosenId, cursor, id, idParams, note, page, timestamp, typedText } from './fields';
-import { timeline } from './flow';
+import { moveRoute, timeline } from './flow';
 import { descriptionLength, titleLength, type Range } from './limits';
 import { imageKeys, photo } from './media';
 import { problem } from './problems';
@@ -80,9 +80,11 @@ export const repairSummary = z
     categoryId: id,
     brand: z.string(),
     model: z.string(),
+    issue: z.string(),
     imageKeys: z.array(id),
     cover: photo.nullable(),
     serviceType: z.enum(serviceTypes),
+    pickupAddressId: id.nullable(),
     preferredDate: z.string().meta({ format: 'date' }).nullable(),
     quoteCents: z.number().nullable(),
     quoteEtaDays: z.number().nullable(),
@@ -96,9 +98,7 @@ export type RepairSummary = z.infer<typeof repairSummary>;
 export const repair = z
   .object({
     ...repairSummary.shape,
-    issue: z.string(),
     photos: z.array(photo),
-    pickupAddressId: id.nullable(),
     pickupAddress: addressSnapshot.nullable().describe('As it was when the request was sent'),
     storeNote: z.string().nullable(),
     storeStreetAddress: z.string().nullable().describe('Given for a visit to the shop'),
@@ -107,14 +107,7 @@ export const repair = z
   .meta({ id: 'Repair' });
 export type Repair = z.infer<typeof repair>;
 
-const move = {
-  method: 'POST',
-  access: 'user',
-  params: idParams,
-  body: z.object({ note }),
-  response: repair,
-  idempotent: true,
-} as const;
+const move = { ...moveRoute, response: repair };
 
 export const repairRoutes = defineRoutes({
   requestRepair: {

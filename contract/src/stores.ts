@@ -28,6 +28,7 @@ export type StoreSummary = z.infer<typeof storeSummary>;
 export const store = z
   .object({
     ...storeSummary.shape,
+    ownerId: id,
     slug: z.string(),
     description: z.string(),
     acceptsOffers: z.boolean(),

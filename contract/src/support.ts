@@ -17,6 +17,7 @@ export const maxTicketReplies = 100;
 export const ticketSummary = z
   .object({
     id,
+    userId: id,
     subject: z.string(),
     body: z.string(),
     status: z.enum(ticketStatuses),

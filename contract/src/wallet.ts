@@ -8,6 +8,7 @@ export type WalletReason = (typeof walletReasons)[number];
 export const walletTransaction = z
   .object({
     id,
+    userId: id,
     amountCents: z.number(),
     reason: z.enum(walletReasons),
     refId: id.describe('The order, offer or admin action behind it'),

@@ -59,6 +59,7 @@ function cartWith(secondQuantity: number) {
     productId: name,
     title: name,
     cover: cover(name),
+    userId: 'shopper',
     unitPriceCents: 1000,
     quantity: name === 'two' ? secondQuantity : 1,
     stock: 9,

@@ -1,13 +1,14 @@
 import type { User } from '@marketplace/contract/accounts';
 import { text } from '@marketplace/contract/texts';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Context } from '../../core/context';
 import { conflict, found, signedOut, type Refusal } from '../../core/refusal';
 import type { Transaction } from '../../core/transaction';
 import type { Connection } from '../../db/database';
-import { users } from '../../db/schema/accounts';
+import { sessions, users } from '../../db/schema/accounts';
+import { pushDevices } from '../../db/schema/notifications';
 import { stores } from '../../db/schema/stores';
-import { given, prepared } from '../../db/statements';
+import { given, prepared, subquery } from '../../db/statements';
 
 /** Returns the new user's id. */
 export async function createUser(
@@ -23,6 +24,11 @@ export async function createUser(
   return user.id;
 }
 
+const pushTokens = subquery<string[]>(sql`
+  select coalesce(json_agg(${pushDevices.token}), '[]')
+  from ${sessions} join ${pushDevices} on ${pushDevices.sessionId} = ${sessions.id}
+  where ${sessions.userId} = ${users.id}`);
+
 const selectUser = prepared((db) =>
   db
     .select({
@@ -34,8 +40,10 @@ const selectUser = prepared((db) =>
       isAdmin: users.isAdmin,
       walletBalanceCents: users.walletBalanceCents,
       loyaltyPoints: users.loyaltyPoints,
+      pushTokens,
       storeId: stores.id,
       createdAt: users.createdAt,
+      deletionRequestedAt: users.deletionRequestedAt,
     })
     .from(users)
     .leftJoin(stores, eq(stores.ownerId, users.id))

@@ -17,6 +17,7 @@ const inCart = eq(cartLines.userId, given('userId'));
 const selectLines = prepared((db) =>
   db
     .select({
+      userId: cartLines.userId,
       productId: cartLines.productId,
       title: products.title,
       cover: sql<Photo | null>`${products.photos} -> 0`,

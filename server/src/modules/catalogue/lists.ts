@@ -6,6 +6,7 @@ import type { Context } from '../../core/context';
 import { byTime, pageOf, readCursor, rowsPerRead, timePosition } from '../../core/paging';
 import { products } from '../../db/schema/catalogue';
 import { given, preparedByShape } from '../../db/statements';
+import { ofOwnStore } from '../stores/stores';
 import { onSale, summaryColumns, summaryOf, type SummaryRow } from './products';
 import { wordBeginnings } from './searchWords';
 
@@ -115,7 +116,7 @@ export async function listOwnProducts(
   const rows = await db
     .select(summaryColumns)
     .from(products)
-    .where(and(storeId === null ? sql`false` : eq(products.storeId, storeId), after))
+    .where(and(ofOwnStore(products.storeId, storeId), after))
     .orderBy(...order)
     .limit(rowsPerRead);
   return pageOf(rows.map(summaryOf), (product) => [product.createdAt, product.id]);

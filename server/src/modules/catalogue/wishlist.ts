@@ -22,7 +22,7 @@ export async function listWishlist(
     .orderBy(...order)
     .limit(rowsPerRead);
   return pageOf(
-    rows.map((row) => ({ ...row, product: summaryOf(row.product) })),
+    rows.map((row) => ({ ...row, userId, product: summaryOf(row.product) })),
     (item) => [item.addedAt, item.productId],
   );
 }

@@ -8,7 +8,7 @@ import { users } from '../../db/schema/accounts';
 import { conversations, messages } from '../../db/schema/chat';
 import { stores } from '../../db/schema/stores';
 import { onlyRow, prepared, subquery } from '../../db/statements';
-import { storeSummaryColumns } from '../stores/stores';
+import { ofOwnStore, storeSummaryColumns } from '../stores/stores';
 import { markerOf, ownConversation, type Party } from './parties';
 
 const inConversation = eq(messages.conversationId, conversations.id);
@@ -58,7 +58,7 @@ export async function readConversation(
 
 export function conversationsOf({ userId, storeId }: Party, role: ChatParty): SQL {
   if (role === 'buyer') return eq(conversations.buyerId, userId);
-  return storeId === null ? sql`false` : eq(conversations.storeId, storeId);
+  return ofOwnStore(conversations.storeId, storeId);
 }
 
 export async function listConversations(

@@ -9,7 +9,7 @@ import {
 } from '@marketplace/contract/offerFlow';
 import type { Offer, offerRoutes, OfferSummary } from '@marketplace/contract/offers';
 import type { RouteParts } from '@marketplace/contract/route';
-import { and, eq, getTableColumns, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, or, type SQL } from 'drizzle-orm';
 import type { Caller } from '../../core/caller';
 import type { Context } from '../../core/context';
 import { timelineOf } from '../../core/history';
@@ -19,7 +19,7 @@ import { users } from '../../db/schema/accounts';
 import { offers, offerSettlements as settlements } from '../../db/schema/offers';
 import { stores } from '../../db/schema/stores';
 import { given, onlyRow, prepared } from '../../db/statements';
-import { storeSummaryColumns } from '../stores/stores';
+import { ofOwnStore, storeSummaryColumns } from '../stores/stores';
 
 type OfferQuery = RouteParts<typeof offerRoutes.listOffers>['query'];
 
@@ -79,7 +79,7 @@ export async function readOffer({ db }: Context, id: string, userId: string): Pr
 
 function offersOf({ userId, storeId }: Caller, role: OfferParty): SQL {
   if (role === 'sender') return eq(offers.senderId, userId);
-  return storeId === null ? sql`false` : eq(offers.storeId, storeId);
+  return ofOwnStore(offers.storeId, storeId);
 }
 
 export async function listOffers(

@@ -20,11 +20,12 @@ import { products } from '../../db/schema/catalogue';
 import { isLive, orderLines, orders, payments } from '../../db/schema/orders';
 import { stores } from '../../db/schema/stores';
 import { given, onlyRow, prepared, subquery } from '../../db/statements';
-import { storeSummaryColumns } from '../stores/stores';
+import { ofOwnStore, storeSummaryColumns } from '../stores/stores';
 import type { OrderRow } from './engine';
 import { totalOf } from './payments';
 
 const line = sql`json_build_object(
+  'orderId', ${orderLines.orderId},
   'productId', ${orderLines.productId},
   'titleSnapshot', ${orderLines.titleSnapshot},
   'unitPriceCents', ${orderLines.unitPriceCents},
@@ -154,7 +155,7 @@ export function listOrders(
   { userId, storeId }: Caller,
   { role, ...query }: RouteParts<typeof orderRoutes.listOrders>['query'],
 ): Promise<Page<OrderSummary>> {
-  const ofStore = storeId === null ? sql`false` : eq(orders.storeId, storeId);
+  const ofStore = ofOwnStore(orders.storeId, storeId);
   return pageOfOrders(
     context,
     role,

@@ -12,7 +12,7 @@ import { users } from '../../db/schema/accounts';
 import { repairs } from '../../db/schema/repairs';
 import { stores } from '../../db/schema/stores';
 import { given, prepared } from '../../db/statements';
-import { storeSummaryColumns } from '../stores/stores';
+import { ofOwnStore, storeSummaryColumns } from '../stores/stores';
 
 type RepairQuery = RouteParts<typeof repairRoutes.listRepairs>['query'];
 type SummaryRow = typeof repairs.$inferSelect & Pick<RepairSummary, 'requesterName' | 'store'>;
@@ -65,9 +65,8 @@ export async function listRepairs(
   { userId, storeId }: Caller,
   { role, status, cursor }: RepairQuery,
 ): Promise<Page<RepairSummary>> {
-  const [column, id] =
-    role === 'requester' ? [repairs.requesterId, userId] : [repairs.storeId, storeId];
-  if (id === null) return { items: [], nextCursor: null };
+  const theirs =
+    role === 'requester' ? eq(repairs.requesterId, userId) : ofOwnStore(repairs.storeId, storeId);
 
   const { after, order } = byTime(repairs.updatedAt, repairs.id, cursor);
   const rows = await db
@@ -75,7 +74,7 @@ export async function listRepairs(
     .from(repairs)
     .innerJoin(users, eq(users.id, repairs.requesterId))
     .innerJoin(stores, eq(stores.id, repairs.storeId))
-    .where(and(eq(column, id), status && eq(repairs.status, status), after))
+    .where(and(theirs, status && eq(repairs.status, status), after))
     .orderBy(...order)
     .limit(rowsPerRead);
   return pageOf(

@@ -33,6 +33,7 @@ const usualReplySeconds = subquery<number | null>(sql`
 
 export const storeColumns = {
   ...storeSummaryColumns,
+  ownerId: stores.ownerId,
   slug: stores.slug,
   description: stores.description,
   acceptsOffers: stores.acceptsOffers,
