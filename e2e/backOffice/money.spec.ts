@@ -55,7 +55,11 @@ test('only an admin signs in, and an adjustment whose answer is lost counts once
     await expect(desk.getByRole('status')).toBeHidden();
     await expectAccessible(desk);
   }
-  await expect(desk.getByRole('row', { name: person.email })).toHaveCount(2);
+  // Other journeys add actions meanwhile, which may push these off the first page.
+  await expect(async () => {
+    if (await button(desk, 'Show more').isVisible()) await button(desk, 'Show more').click();
+    expect(await desk.getByRole('row', { name: person.email }).count()).toBe(2);
+  }).toPass();
 
   await button(desk, 'Sign out').click();
   await expect(button(desk, 'Sign in')).toBeVisible();

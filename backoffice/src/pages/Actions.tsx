@@ -37,7 +37,12 @@ export function Actions(): ReactNode {
         list={actions}
         empty="No admin has done anything yet."
         columns={{
-          When: ({ createdAt }) => <Moment at={createdAt} />,
+          When: ({ createdAt, admin }) => (
+            <>
+              <Moment at={createdAt} />
+              <small>by {admin.email}</small>
+            </>
+          ),
           Action: ({ kind, recordId, note }) => (
             <>
               {pageOfRecord[kind] && recordId ? (
@@ -49,7 +54,6 @@ export function Actions(): ReactNode {
             </>
           ),
           Person: ({ user }) => user && <PersonLink person={user} />,
-          By: ({ admin }) => admin.email,
           Amount: ({ amountCents }) => amountCents !== null && euros(amountCents),
         }}
       />

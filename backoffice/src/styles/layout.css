@@ -190,11 +190,18 @@ td {
     flex-wrap: nowrap;
   }
 
+  .store {
+    min-width: 15rem;
+  }
+
+  td:has(> a) {
+    min-width: 8rem;
+  }
+
   td > time {
     white-space: nowrap;
   }
 
-  td > a,
   td:last-child,
   th {
     overflow-wrap: break-word;

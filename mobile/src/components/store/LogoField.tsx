@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type RefObject } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useLocale } from '../../lib/i18n';
@@ -14,21 +14,23 @@ interface Props {
   value: string | null;
   onChange: (logoKey: string | null) => void;
   error: string | undefined;
-  /** Told of each upload as it starts, so that saving can wait for it. */
-  onUpload: (upload: Promise<void>) => void;
+  /** Holds the upload while it runs, so that saving can wait to learn whether it arrived. */
+  upload: RefObject<Promise<boolean> | undefined>;
 }
 
 const logoSize = 75;
 
-export function LogoField({ value, onChange, error, onUpload }: Props): ReactNode {
+export function LogoField({ value, onChange, error, upload }: Props): ReactNode {
   const { t } = useLocale();
   const single = useSinglePhoto();
   // An upload is private until the store is saved with it.
   const [savedKey] = useState(value);
 
-  async function choose(): Promise<void> {
+  async function choose(): Promise<boolean> {
     const photo = await single.pick('library');
     if (photo) onChange(photo.key);
+    upload.current = undefined;
+    return photo !== undefined;
   }
 
   return (
@@ -51,7 +53,7 @@ export function LogoField({ value, onChange, error, onUpload }: Props): ReactNod
           kind="outline"
           label={t(value ? 'myStore.form.changeLogo' : 'myStore.form.chooseLogo')}
           busy={single.busy}
-          onPress={() => onUpload(choose())}
+          onPress={() => (upload.current = choose())}
         />
         {value && (
           <IconButton

@@ -8,6 +8,7 @@ import {
 } from '@marketplace/contract/ownStore';
 import { useRef, useState, type ReactNode } from 'react';
 import { z } from 'zod';
+import { ApiError } from '../../lib/apiError';
 import { deviceCountry } from '../../lib/deviceCountry';
 import { useLocale } from '../../lib/i18n';
 import { CountryField } from '../ui/CountryField';
@@ -55,10 +56,10 @@ interface Props {
 export function StoreForm({ store, save }: Props): ReactNode {
   const { t, language } = useLocale();
   const [defaultValues] = useState(() => valuesOf(store, language));
-  const logoUpload = useRef<Promise<void>>(undefined);
+  const logoUpload = useRef<Promise<boolean>>(undefined);
 
   async function saveWithLogo(details: StoreDetails): Promise<void> {
-    await logoUpload.current;
+    if ((await logoUpload.current) === false) throw ApiError.of('photos.incomplete');
     await save({ ...details, logoKey: form.state.values.logoKey });
   }
 
@@ -72,9 +73,7 @@ export function StoreForm({ store, save }: Props): ReactNode {
       footnote={store ? undefined : t('myStore.form.checkedFirst')}
     >
       <form.Field name="logoKey">
-        {(field) => (
-          <LogoField {...bind(field)} onUpload={(upload) => (logoUpload.current = upload)} />
-        )}
+        {(field) => <LogoField {...bind(field)} upload={logoUpload} />}
       </form.Field>
       <form.Field name="name">
         {(field) => (

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { useOwnStore } from '../../api/ownStore';
 import { useLocale } from '../../lib/i18n';
+import { useMarkSeen } from '../notifications/useMarkSeen';
 import { AppText, Heading } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
 import { VerifiedBadge } from '../ui/Badge';
@@ -14,6 +15,7 @@ export function StoreHead(): ReactNode {
   const { t } = useLocale();
   const { navigate } = useNavigation();
   const { data: store } = useOwnStore();
+  useMarkSeen(store?.id);
   if (!store) return <Row style={styles.head} />;
 
   const { name, logoKey, status } = store;
@@ -32,11 +34,14 @@ export function StoreHead(): ReactNode {
         />
       </Row>
       {status !== 'verified' && (
-        <Stack gap="xs" role="status" style={styles.notice}>
+        <Stack gap="sm" role="status" style={styles.notice}>
           <AppText bold color={status === 'suspended' ? 'danger' : 'text'}>
             {t(`myStore.${status}`)}
           </AppText>
-          <AppText size="small">{t(`myStore.${status}Hint`)}</AppText>
+          {/* This does not scroll, so it must leave the tabs their room. */}
+          <AppText size="small" maxFontSizeMultiplier={1.3}>
+            {t(`myStore.${status}Hint`)}
+          </AppText>
           {status === 'suspended' && (
             <Button
               kind="outline"

@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTicket } from '../../api/support';
+import { useMarkSeen } from '../../components/notifications/useMarkSeen';
 import { ReplyForm } from '../../components/support/ReplyForm';
 import { TicketThread } from '../../components/support/TicketThread';
 import { Screen } from '../../components/ui/Screen';
@@ -10,6 +11,7 @@ import { Awaiting } from '../../components/ui/States';
 export default function TicketScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
   const query = useTicket(route.params.id);
   const ticket = query.data;
+  useMarkSeen(ticket?.id);
   if (!ticket) {
     return (
       <Screen>
