@@ -98,7 +98,7 @@ test('a repair runs from request to completion, live on both sides', async ({ pe
   const [requester, owner] = [await people.shopper(), await people.owner()];
   const counter = await open('/my-store/repairs', { as: owner });
   const page = await open('/', { as: requester });
-  await page.getByRole('button', { name: 'Get a repair' }).click();
+  await page.getByRole('link', { name: 'Get a repair' }).click();
   await describeDevice(page, owner);
   await page.getByRole('radio', { name: /^Pickup/ }).click();
   await page.getByLabel('Preferred day').fill('2001-01-01');
