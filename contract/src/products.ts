@@ -76,16 +76,23 @@ export const productFields = z.object({
   active: z.boolean(),
 });
 
+// Not stored. A price that is said to be in another currency must not be taken for euros.
+const currency = productSummary.shape.currency.optional();
+
 export const newProduct = productFields.extend({
   imageKeys: productFields.shape.imageKeys.default([]),
   description: productFields.shape.description.default(''),
   active: productFields.shape.active.default(true),
+  currency,
 });
 export type NewProduct = z.infer<typeof newProduct>;
 
 export const productEdit = productFields
   .partial()
-  .extend({ expectedStock: z.int().optional().describe('The stock that the editor last saw') })
+  .extend({
+    currency,
+    expectedStock: z.int().optional().describe('The stock that the editor last saw'),
+  })
   .refine((edit) => edit.stock === undefined || edit.expectedStock !== undefined, {
     path: ['expectedStock'],
     error: problem('fields.required'),

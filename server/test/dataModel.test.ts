@@ -66,3 +66,17 @@ test('lists of deals carry what each side wrote', async () => {
   ]);
   expect((await person.call('listOrders')).items).toMatchObject([{ addressSnapshot: someAddress }]);
 });
+
+test('a price in another currency is refused, not taken for euros', async () => {
+  const owner = await signUpOwner(server);
+  const product = await addProduct(owner, { currency: 'EUR' });
+  const params = { id: product.id };
+  const refusal = { status: 422, fields: { currency: expect.any(String) } };
+
+  const body = { ...product, currency: 'CHF', expectedStock: product.stock };
+  expect(await owner.attempt('createProduct', { body })).toMatchObject(refusal);
+  expect(await owner.attempt('editProduct', { params, body })).toMatchObject(refusal);
+  expect(
+    await owner.call('editProduct', { params, body: { priceCents: 900, currency: 'EUR' } }),
+  ).toMatchObject({ priceCents: 900, currency: 'EUR' });
+});
