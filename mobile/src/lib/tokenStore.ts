@@ -1,9 +1,17 @@
-import { deleteItemAsync, getItem, setItem } from 'expo-secure-store';
+import {
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  deleteItemAsync,
+  getItem,
+  setItem,
+} from 'expo-secure-store';
 
 const key = 'token';
 
+// iOS may start the app on a locked phone when an upload ends. By default reading would then throw.
+const readableWhileLocked = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
 export const tokenStore = {
   read: (): string | undefined => getItem(key) ?? undefined,
-  write: (token: string): void => setItem(key, token),
+  write: (token: string): void => setItem(key, token, readableWhileLocked),
   erase: (): void => void deleteItemAsync(key),
 };

@@ -27,7 +27,8 @@ jest.mock('expo-secure-store', () => {
   const keychain = new Map();
   return {
     getItem: (key) => keychain.get(key) ?? null,
-    setItem: (key, value) => void keychain.set(key, value),
+    setItem: jest.fn((key, value) => void keychain.set(key, value)),
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlock',
     deleteItemAsync: async (key) => void keychain.delete(key),
   };
 });
