@@ -31,7 +31,10 @@ test('acceptance check 6: an offer without photos is not sent', async ({ people,
   await expect(page.getByText('Add at least one photo.')).toBeHidden();
 });
 
-test('a new person sells a phone, and the store sees it arrive @package', async ({ people, open }) => {
+test('a new person sells a phone, and the store sees it arrive @package', async ({
+  people,
+  open,
+}) => {
   const owner = await people.owner();
   const inbox = await open('/my-store/offers', { as: owner });
   const title = `<b>Fairphone</b> 100% 📱 ${uniqueWord()}`;
