@@ -160,7 +160,7 @@ test('the picker leads with recent stores, and searches and filters', async ({ p
   await expect(rows.first()).toContainText(owner.store.name);
   await screenshots(page, 'picker');
 
-  await picker.getByLabel('Search by name or city').fill('KOLN');
+  await picker.getByLabel('Search by name or city').fill('KOLN runde');
   await expect(picker.getByText('Recently used')).toBeHidden();
   await expect(rows.filter({ hasText: 'Zweite Runde' })).toContainText(
     /Köln.*Usually replies within 2 h/,
