@@ -16,7 +16,7 @@ export function newTally(): Tally {
   return { writes: 0, retriedWrites: 0, reconnections: 0 };
 }
 
-/** Calls as a phone behind a load balancer would: any server, and again until one answers. */
+/** Calls as a phone behind a load balancer would: whichever server, and again until one answers. */
 export class PersistentClient {
   private turn = Math.floor(Math.random() * 2);
 

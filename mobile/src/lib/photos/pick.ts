@@ -12,7 +12,7 @@ import type { PhotoSource, Picked, PickedFile } from './photoFile';
 
 export const hasCamera: boolean = true;
 
-// The file as it is: any other choice has the picker encode each photo before it returns.
+// The file as it is. Every other choice has the picker encode each photo before it returns.
 const untouched: ImagePickerOptions = {
   mediaTypes: ['images'],
   quality: 1,
