@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '../ui/AppText';
 import { CountBadge } from '../ui/Badge';
@@ -22,31 +23,30 @@ interface Props {
   onPress: () => void;
 }
 
-/** Half the width, or more when the label needs more. */
+/** Half the width. The count sits beside the icon, so that a long label has the whole line. */
 export function ProfileLink({ icon, label, count, onPress }: Props): ReactNode {
   return (
     <Touchable onPress={onPress} style={styles.link}>
       <Icon name={icon} size={22} />
-      <AppText bold size="small" style={styles.label}>
+      <AppText bold size="small">
         {label}
       </AppText>
-      <CountBadge count={count} />
+      <View style={styles.count}>
+        <CountBadge count={count} />
+      </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
   link: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    minWidth: '48.5%',
-    maxWidth: '100%',
-    minHeight: 56,
-    gap: theme.space.sm,
-    paddingHorizontal: theme.space.md,
+    width: '48.5%',
+    alignItems: 'flex-start',
+    gap: theme.space.xs,
+    padding: theme.space.md,
     borderWidth: 1,
     borderColor: theme.colors.border,
     borderRadius: theme.radius.box,
   },
-  label: { flexGrow: 1 },
+  count: { position: 'absolute', top: theme.space.md, right: theme.space.md },
 }));
