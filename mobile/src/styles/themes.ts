@@ -33,11 +33,22 @@ const darkColors: Record<Color, string> = {
 // A phone falls back by itself for a script that our Latin subset lacks. A browser must be told.
 const fallbackFonts = Platform.OS === 'web' ? ', system-ui, sans-serif' : '';
 
+export const fontSizes = {
+  caption: 12,
+  small: 14,
+  body: 16,
+  large: 18,
+  heading: 20,
+  title: 24,
+  display: 32,
+};
+
 const measures = {
   fonts: { regular: `Inter-Regular${fallbackFonts}`, bold: `Inter-SemiBold${fallbackFonts}` },
-  fontSize: { caption: 12, small: 14, body: 16, large: 18, heading: 20, title: 24, display: 32 },
+  fontSize: fontSizes,
   space: { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 },
-  radius: { box: 4, pill: 999 },
+  // A control is a pill on one line, and keeps its corners clear of a label that wraps.
+  radius: { box: 4, control: 24, pill: 999 },
   size: { target: 44, control: 48, thumbnail: 75, form: 640, grid: 1200 },
 };
 

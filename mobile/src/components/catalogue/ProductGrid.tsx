@@ -3,6 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { Paged } from '../../api/hooks';
+import { useTextScale } from '../../lib/textScale';
+import { useLargeText } from '../ui/largeText';
 import { PagedList } from '../ui/PagedList';
 import { Bone, Skeleton } from '../ui/Skeleton';
 import { Row, Stack } from '../ui/Stack';
@@ -10,7 +12,7 @@ import type { EmptyStateProps } from '../ui/States';
 import { ProductTile } from './ProductTile';
 
 const narrowestTile = 190;
-const columnRange = { min: 2, max: 5 };
+const mostColumns = 5;
 
 const renderTile = ({ item }: { item: ProductSummary }): ReactElement => (
   <ProductTile product={item} />
@@ -42,9 +44,9 @@ interface Props {
 }
 
 export function ProductGrid({ query, header, empty }: Props): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const fitting = Math.floor(width / (narrowestTile * fontScale));
-  const columns = Math.min(columnRange.max, Math.max(columnRange.min, fitting));
+  const fitting = Math.floor(useWindowDimensions().width / (narrowestTile * useTextScale()));
+  const fewestColumns = useLargeText() ? 1 : 2;
+  const columns = Math.min(mostColumns, Math.max(fewestColumns, fitting));
   return (
     <View style={styles.outset}>
       <PagedList

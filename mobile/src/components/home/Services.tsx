@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { useLocale } from '../../lib/i18n';
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
-import { Row } from '../ui/Stack';
+import { Columns } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
 
 interface ServiceProps {
@@ -30,7 +30,7 @@ function Service({ name, icon, onPress }: ServiceProps): ReactNode {
 export function Services(): ReactNode {
   const navigation = useNavigation();
   return (
-    <Row style={styles.services}>
+    <Columns>
       <Service
         name="sell"
         icon="pricetag-outline"
@@ -41,14 +41,13 @@ export function Services(): ReactNode {
         icon="construct-outline"
         onPress={() => navigation.navigate('NewRepair')}
       />
-    </Row>
+    </Columns>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  services: { alignItems: 'stretch' },
   service: {
-    flex: 1,
+    flexGrow: 1,
     gap: theme.space.xs,
     padding: theme.space.md,
     borderRadius: theme.radius.box,

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '../ui/AppText';
 import { CountBadge } from '../ui/Badge';
 import { Icon, type IconName } from '../ui/Icon';
+import { useLargeText } from '../ui/largeText';
 import { Row } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
 
@@ -25,8 +26,9 @@ interface Props {
 
 /** Half the width. The count sits beside the icon, so that a long label has the whole line. */
 export function ProfileLink({ icon, label, count, onPress }: Props): ReactNode {
+  const isLarge = useLargeText();
   return (
-    <Touchable onPress={onPress} style={styles.link}>
+    <Touchable onPress={onPress} style={styles.link(isLarge)}>
       <Icon name={icon} size={22} />
       <AppText bold size="small">
         {label}
@@ -39,14 +41,14 @@ export function ProfileLink({ icon, label, count, onPress }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  link: {
-    width: '48.5%',
+  link: (alone: boolean) => ({
+    width: alone ? '100%' : '48.5%',
     alignItems: 'flex-start',
     gap: theme.space.xs,
     padding: theme.space.md,
     borderWidth: 1,
     borderColor: theme.colors.border,
     borderRadius: theme.radius.box,
-  },
+  }),
   count: { position: 'absolute', top: theme.space.md, right: theme.space.md },
 }));

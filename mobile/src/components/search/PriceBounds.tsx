@@ -8,7 +8,7 @@ import type { ProductSearch } from '../../api/products';
 import { useLocale } from '../../lib/i18n';
 import { Button } from '../ui/Button';
 import { PriceField, typedPrice } from '../ui/PriceField';
-import { Row, Stack } from '../ui/Stack';
+import { Columns, Stack } from '../ui/Stack';
 import { bind, useSchemaForm } from '../ui/useSchemaForm';
 
 type Bounds = Pick<ProductSearch, 'minCents' | 'maxCents'>;
@@ -42,22 +42,20 @@ export function PriceBounds({ value, onChange }: Props): ReactNode {
 
   return (
     <Stack gap="sm" style={styles.form}>
-      <Row style={styles.fields}>
+      <Columns>
         {(['minCents', 'maxCents'] as const).map((name) => (
-          <Stack key={name} fill>
-            <form.Field name={name}>
-              {(field) => (
-                <PriceField
-                  label={t(name === 'minCents' ? 'search.lowest' : 'search.highest')}
-                  range={priceFilterRange}
-                  onSubmitEditing={submission.submit}
-                  {...bind(field)}
-                />
-              )}
-            </form.Field>
-          </Stack>
+          <form.Field key={name} name={name}>
+            {(field) => (
+              <PriceField
+                label={t(name === 'minCents' ? 'search.lowest' : 'search.highest')}
+                range={priceFilterRange}
+                onSubmitEditing={submission.submit}
+                {...bind(field)}
+              />
+            )}
+          </form.Field>
         ))}
-      </Row>
+      </Columns>
       <Button kind="ink" label={t('search.apply')} onPress={submission.submit} />
     </Stack>
   );
@@ -65,5 +63,4 @@ export function PriceBounds({ value, onChange }: Props): ReactNode {
 
 const styles = StyleSheet.create((theme) => ({
   form: { maxWidth: theme.size.form },
-  fields: { alignItems: 'flex-start' },
 }));

@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import type { Color, FontSize } from '../../styles/themes';
+import { fontSizes, type Color, type FontSize } from '../../styles/themes';
+import { mostGrowthOf, scalable } from '../../styles/type';
 
 export interface AppTextProps extends TextProps {
   size?: FontSize;
   color?: Color;
   bold?: boolean;
   centered?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 export function AppText({
@@ -15,10 +17,17 @@ export function AppText({
   color = 'text',
   bold = false,
   centered = false,
+  maxFontSizeMultiplier: mostGrowth = mostGrowthOf(fontSizes[size]),
   style,
   ...props
 }: AppTextProps): ReactNode {
-  return <Text {...props} style={[styles.text(size, color, bold, centered), style]} />;
+  return (
+    <Text
+      {...props}
+      maxFontSizeMultiplier={mostGrowth}
+      style={[styles.text(color, bold, centered), styles.sized(fontSizes[size], mostGrowth), style]}
+    />
+  );
 }
 
 /** Heads a part of a screen. The top bar holds the screen's own title. */
@@ -37,12 +46,21 @@ export function ErrorText({ children, ...props }: AppTextProps): ReactNode {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  text: (size: FontSize, color: Color, bold: boolean, centered: boolean) => ({
+  text: (color: Color, bold: boolean, centered: boolean) => ({
     color: theme.colors[color],
     fontFamily: bold ? theme.fonts.bold : theme.fonts.regular,
-    fontSize: theme.fontSize[size],
-    lineHeight: Math.round(theme.fontSize[size] * 1.35),
     textAlign: centered ? 'center' : undefined,
     flexShrink: 1,
   }),
+  sized: (fontSize: number, mostGrowth: number) => {
+    const lineHeight = Math.round(fontSize * 1.35);
+    return {
+      fontSize,
+      lineHeight,
+      _web: {
+        fontSize: scalable(fontSize, mostGrowth),
+        lineHeight: scalable(lineHeight, mostGrowth),
+      },
+    };
+  },
 }));

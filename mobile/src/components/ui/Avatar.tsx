@@ -25,7 +25,7 @@ export function Avatar({ name, logoKey, size = 44 }: Props): ReactNode {
   const initials = name.split(/\s+/, 2).map((word) => [...word][0]);
   return (
     <View aria-hidden style={styles.circle(size)}>
-      <AppText bold size={size > 64 ? 'display' : 'body'} allowFontScaling={false}>
+      <AppText bold size={size > 64 ? 'display' : 'body'} maxFontSizeMultiplier={1}>
         {initials.join('').toUpperCase()}
       </AppText>
     </View>

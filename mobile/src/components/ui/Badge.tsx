@@ -71,7 +71,7 @@ const styles = StyleSheet.create((theme) => ({
     minWidth: 24,
     paddingHorizontal: theme.space.sm,
     paddingVertical: 2,
-    borderRadius: theme.radius.pill,
+    borderRadius: theme.radius.control,
     backgroundColor: theme.colors[fill],
   }),
 }));

@@ -89,7 +89,7 @@ const styles = StyleSheet.create((theme) => ({
     minHeight: compact ? theme.size.target : theme.size.control,
     paddingHorizontal: compact ? theme.space.sm : theme.space.lg,
     paddingVertical: theme.space.sm,
-    borderRadius: theme.radius.pill,
+    borderRadius: theme.radius.control,
     borderWidth: 1,
     borderColor: edge ? theme.colors[edge] : 'transparent',
     backgroundColor: fill ? theme.colors[fill] : 'transparent',

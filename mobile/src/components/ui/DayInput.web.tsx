@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useUnistyles } from 'react-native-unistyles';
 import { useLocale } from '../../lib/i18n';
+import { scalable } from '../../styles/type';
 import { AppText } from './AppText';
 import type { DayInputProps } from './dayInputProps';
 
@@ -9,7 +10,6 @@ export function DayInput({ label, value, earliest, onChange }: DayInputProps): R
   const { date } = useLocale();
   return (
     <>
-      {' '}
       <input
         type="date"
         aria-label={label}
@@ -25,7 +25,7 @@ export function DayInput({ label, value, earliest, onChange }: DayInputProps): R
           backgroundColor: theme.colors.background,
           colorScheme: rt.themeName,
           fontFamily: theme.fonts.regular,
-          fontSize: theme.fontSize.body,
+          fontSize: scalable(theme.fontSize.body),
         }}
       />
       {/* The browser orders day and month by its own language, which need not be the app's. */}

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { haptics } from '../../lib/haptics';
 import { AppText } from './AppText';
 import { FieldFrame } from './FieldFrame';
+import { useLargeText } from './largeText';
 import { Row } from './Stack';
 import { Touchable } from './Touchable';
 
@@ -22,6 +23,7 @@ export function ExplainedChoice<Value extends string>({
   onChange,
   error,
 }: Props<Value>): ReactNode {
+  const isLarge = useLargeText();
   return (
     <FieldFrame label={label} error={error}>
       <Row wrap role="radiogroup" aria-label={label} style={styles.options}>
@@ -33,7 +35,7 @@ export function ExplainedChoice<Value extends string>({
               role="radio"
               aria-checked={chosen}
               disabled={option.disabled}
-              style={[styles.option(chosen), option.disabled && styles.unavailable]}
+              style={[styles.option(chosen, isLarge), option.disabled && styles.unavailable]}
               onPress={() => {
                 haptics.tap();
                 onChange(option.value);
@@ -57,13 +59,13 @@ export function ExplainedChoice<Value extends string>({
   );
 }
 
-const styles = StyleSheet.create((theme, { fontScale }) => ({
+const styles = StyleSheet.create((theme) => ({
   options: { alignItems: 'stretch' },
   // Not faded, because its line says why it cannot be chosen.
   unavailable: { opacity: 1, borderStyle: 'dashed' },
-  option: (chosen: boolean) => ({
+  option: (chosen: boolean, alone: boolean) => ({
     flexGrow: 1,
-    flexBasis: fontScale > 1.3 ? '100%' : '45%',
+    flexBasis: alone ? '100%' : '45%',
     paddingHorizontal: theme.space.md,
     paddingVertical: theme.space.sm,
     borderWidth: 1,

@@ -3,6 +3,7 @@ import { Keyboard } from 'react-native';
 import { useOnline } from '../../lib/online';
 import { AppText, ErrorText } from './AppText';
 import { Button, type ButtonKind } from './Button';
+import { useLargeText } from './largeText';
 import { Screen } from './Screen';
 import { Stack } from './Stack';
 import { OfflineReason } from './States';
@@ -48,17 +49,21 @@ export function FormScreen({
   footnote,
   children,
 }: FormScreenProps): ReactNode {
+  // Pinned, large text would leave the fields no room.
+  const isLarge = useLargeText();
+  const note = footnote && <Footnote>{footnote}</Footnote>;
   return (
     <Screen
       refusals={submission.refusals}
       footer={
         <>
           <SubmitButton submission={submission} label={submitLabel} />
-          {footnote && <Footnote>{footnote}</Footnote>}
+          {!isLarge && note}
         </>
       }
     >
       {children}
+      {isLarge && note}
     </Screen>
   );
 }

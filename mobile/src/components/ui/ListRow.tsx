@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { Stack } from './Stack';
+import { useLargeText } from './largeText';
+import { Row, Stack } from './Stack';
 import { Touchable } from './Touchable';
 
 interface Props {
@@ -27,32 +28,36 @@ export function ListRow({
   children,
   onPress,
 }: Props): ReactNode {
+  // Large text needs the row's whole width, and more lines to say as much.
+  const isLarge = useLargeText();
+  const lines = isLarge ? 4 : 2;
   const content = (
     <>
       {leading}
       <Stack fill gap="xs">
         {typeof title === 'string' ? (
-          <AppText bold numberOfLines={2}>
+          <AppText bold numberOfLines={lines}>
             {title}
           </AppText>
         ) : (
           title
         )}
         {subtitle && (
-          <AppText size="small" color="muted" numberOfLines={2}>
+          <AppText size="small" color="muted" numberOfLines={lines}>
             {subtitle}
           </AppText>
         )}
         {children}
+        {isLarge && trailing && <Row>{trailing}</Row>}
       </Stack>
-      {trailing}
+      {!isLarge && trailing}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
     <Touchable onPress={onPress} style={styles.row}>
       {content}
-      <Icon name="chevron-forward" size={20} color="muted" />
+      {!isLarge && <Icon name="chevron-forward" size={20} color="muted" />}
     </Touchable>
   );
 }

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { Space } from '../../styles/themes';
+import { useLargeText } from './largeText';
 
 interface Props extends ViewProps {
   gap?: Space | 'none';
@@ -37,9 +38,23 @@ export function Row({
   );
 }
 
+/** Children in columns of equal width, or one above the other when the text is large. */
+export function Columns({ children }: { children: ReactNode }): ReactNode {
+  const isLarge = useLargeText();
+  return (
+    <Stack gap="sm" style={!isLarge && styles.columns}>
+      {Children.map(
+        children,
+        (child) => child && <View style={!isLarge && styles.fill}>{child}</View>,
+      )}
+    </Stack>
+  );
+}
+
 const styles = StyleSheet.create((theme) => ({
   spaced: (gap: Space | 'none') => ({ gap: gap === 'none' ? 0 : theme.space[gap] }),
   fill: { flex: 1, minWidth: 0 },
+  columns: { flexDirection: 'row' },
   row: (wrap: boolean, spread: boolean) => ({
     flexDirection: 'row',
     alignItems: 'center',

@@ -96,12 +96,12 @@ export function OfflineBanner(): ReactNode {
   );
 }
 
-/** Says, beside the buttons that being offline disables, why they are. */
+/** Says, beside the buttons that being offline disables, why they are. It is often pinned, so it grows little. */
 export function OfflineReason(): ReactNode {
   const { t } = useLocale();
   if (useOnline()) return null;
   return (
-    <AppText size="small" color="muted" centered>
+    <AppText size="small" color="muted" centered maxFontSizeMultiplier={1.3}>
       {t('app.needsConnection')}
     </AppText>
   );

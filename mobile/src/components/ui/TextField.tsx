@@ -10,6 +10,7 @@ import {
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { useLocale } from '../../lib/i18n';
+import { mostGrowthOf, scalable } from '../../styles/type';
 import { IconButton } from './Button';
 import { FieldFrame, type FieldLabels } from './FieldFrame';
 import { SheetParts } from './sheetParts';
@@ -83,6 +84,7 @@ export function TextField({
           aria-invalid={Boolean(error)}
           accessibilityHint={error ?? hint}
           placeholderTextColor={theme.colors.muted}
+          maxFontSizeMultiplier={mostGrowthOf(theme.fontSize.body)}
           secureTextEntry={isSecret && !revealed}
           {...keypads[kind]}
           {...(next && {
@@ -144,7 +146,7 @@ const styles = StyleSheet.create((theme) => ({
     color,
     fontFamily: theme.fonts.regular,
     fontSize: theme.fontSize.body,
-    _web: { outlineStyle: 'none' },
+    _web: { outlineStyle: 'none', fontSize: scalable(theme.fontSize.body) },
   }),
   growing: { maxHeight: 3 * theme.size.control, _web: { fieldSizing: 'content' } },
   reveal: { marginRight: -theme.space.sm },
