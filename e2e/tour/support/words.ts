@@ -22,3 +22,7 @@ export function button(within: Page | Locator, key: TextKey, params?: TextParams
 export function words(within: Page | Locator, key: TextKey, params?: TextParams): Locator {
   return within.getByText(t(key, params)).filter({ visible: true }).first();
 }
+
+export function field(within: Page | Locator, key: TextKey): Locator {
+  return within.getByRole('textbox', { name: t(key), exact: true });
+}
