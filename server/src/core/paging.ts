@@ -4,7 +4,8 @@ import { text } from '@marketplace/contract/texts';
 import { asc, desc, gt, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
-import { subquery } from '../db/statements';
+import type { Queries } from '../db/database';
+import { given, preparedByShape, subquery, type Preparable } from '../db/statements';
 import { invalid } from './refusal';
 
 /** A list reads one row more than it shows, to learn whether another page follows. */
@@ -28,21 +29,58 @@ export function pageOf<Row>(rows: Row[], positionOf: (row: Row) => unknown[]): P
   };
 }
 
+export function mapPage<Row, Item>(page: Page<Row>, itemOf: (row: Row) => Item): Page<Item> {
+  return { items: page.items.map(itemOf), nextCursor: page.nextCursor };
+}
+
 // PostgreSQL has no year 0.
 export const timePosition = z.tuple([z.iso.datetime({ precision: 3 }).regex(/^[1-9]/), z.uuid()]);
 
-/** The order and starting point of a list by time. Its position is `[time, id]`. */
-export function byTime(
-  time: PgColumn,
-  id: PgColumn,
+/** What a list's query is built from. */
+export interface Reading<Filter> {
+  db: Queries;
+  /** The choices that change the statement's text. They must be few; ids and words are `given`. */
+  filter: Filter;
+  /** True of the rows that come after the cursor. */
+  after: SQL | undefined;
+  order: SQL[];
+}
+
+interface Unsorted<Row> {
+  orderBy: (...order: SQL[]) => { limit: (count: number) => Preparable<Row> };
+}
+
+type PageReader<Row, Filter> = (
+  db: Queries,
   cursor: string | undefined,
-  first: 'newest' | 'oldest' = 'newest',
-): { after: SQL | undefined; order: SQL[] } {
-  const order = [time, id].map(first === 'newest' ? desc : asc);
-  if (!cursor) return { after: undefined, order };
-  const [lastTime, lastId] = readCursor(cursor, timePosition);
-  const beyond = sql.raw(first === 'newest' ? '<' : '>');
-  return { after: sql`(${time}, ${id}) ${beyond} (${lastTime}, ${lastId})`, order };
+  values: Record<string, unknown>,
+  filter: Filter,
+) => Promise<Page<Row>>;
+
+/** The pages of a list that is sorted by a time and an id, newest first unless told otherwise. */
+export function pagesByTime<Key extends string, Row extends Record<Key, unknown>, Filter = void>(
+  table: Record<NoInfer<Key>, PgColumn>,
+  [time, id]: [Key, Key],
+  rows: (reading: Reading<Filter>) => Unsorted<Row>,
+  oldestFirst: (filter: Filter) => boolean = () => false,
+): PageReader<Row, Filter> {
+  const selectPage = preparedByShape((db, [filter, continued]: [Filter, boolean]) => {
+    const [direction, beyond] = oldestFirst(filter) ? [asc, sql`>`] : [desc, sql`<`];
+    const order = [direction(table[time]), direction(table[id])];
+    const after = continued
+      ? sql`(${table[time]}, ${table[id]}) ${beyond} (${given('lastTime')}, ${given('lastId')})`
+      : undefined;
+    return rows({ db, filter, after, order })
+      .orderBy(...order)
+      .limit(rowsPerRead);
+  });
+
+  return async (db, cursor, values, filter) => {
+    const [lastTime, lastId] = cursor ? readCursor(cursor, timePosition) : [];
+    const statement = selectPage(db, [filter, Boolean(cursor)]);
+    const found = await statement.execute({ ...values, lastTime, lastId });
+    return pageOf(found, (row) => [row[time], row[id]]);
+  };
 }
 
 const textPosition = z.tuple([z.string().regex(/^[^\0]*$/)]);

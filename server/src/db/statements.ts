@@ -1,6 +1,10 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Queries } from './database';
 
+export interface Preparable<Row> {
+  prepare: (name: string) => { execute: (values: Record<string, unknown>) => Promise<Row[]> };
+}
+
 let statementCount = 0;
 
 /** A query that Drizzle builds and PostgreSQL parses once per connection, for the hot paths. */

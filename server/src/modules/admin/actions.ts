@@ -1,10 +1,10 @@
 import type { AdminAction } from '@marketplace/contract/admin';
 import type { Page } from '@marketplace/contract/fields';
-import { eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { eq, getTableColumns } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Caller } from '../../core/caller';
 import type { Context } from '../../core/context';
-import { byTime, pageOf, rowsPerRead } from '../../core/paging';
+import { pagesByTime } from '../../core/paging';
 import type { Transaction } from '../../core/transaction';
 import { users } from '../../db/schema/accounts';
 import { adminActions } from '../../db/schema/admin';
@@ -21,21 +21,13 @@ export type NewAction = Omit<typeof adminActions.$inferInsert, 'adminId'>;
 
 const admins = alias(users, 'admins');
 
-function selectActions({ db }: Context, which?: SQL, order: SQL[] = []): Promise<AdminAction[]> {
-  const { id, email, displayName, language } = admins;
-  return db
-    .select({
-      ...getTableColumns(adminActions),
-      admin: { id, email, displayName, language },
-      user: contactColumns,
-    })
-    .from(adminActions)
-    .innerJoin(admins, eq(admins.id, adminActions.adminId))
-    .leftJoin(users, eq(users.id, adminActions.userId))
-    .where(which)
-    .orderBy(...order)
-    .limit(rowsPerRead);
-}
+const { id, email, displayName, language } = admins;
+
+const actionColumns = {
+  ...getTableColumns(adminActions),
+  admin: { id, email, displayName, language },
+  user: contactColumns,
+};
 
 /** Call it in the action's own transaction, so that neither exists without the other. */
 export async function recordAction(
@@ -51,14 +43,28 @@ export async function recordAction(
   return id;
 }
 
-export function readAction(context: Context, id: string): Promise<AdminAction> {
-  return selectActions(context, eq(adminActions.id, id)).then(onlyRow);
+export function readAction({ db }: Context, id: string): Promise<AdminAction> {
+  return db
+    .select(actionColumns)
+    .from(adminActions)
+    .innerJoin(admins, eq(admins.id, adminActions.adminId))
+    .leftJoin(users, eq(users.id, adminActions.userId))
+    .where(eq(adminActions.id, id))
+    .then(onlyRow);
 }
 
-export async function listActions(
-  context: Context,
+const actionPages = pagesByTime(adminActions, ['createdAt', 'id'], ({ db, after }) =>
+  db
+    .select(actionColumns)
+    .from(adminActions)
+    .innerJoin(admins, eq(admins.id, adminActions.adminId))
+    .leftJoin(users, eq(users.id, adminActions.userId))
+    .where(after),
+);
+
+export function listActions(
+  { db }: Context,
   cursor: string | undefined,
 ): Promise<Page<AdminAction>> {
-  const { after, order } = byTime(adminActions.createdAt, adminActions.id, cursor);
-  return pageOf(await selectActions(context, after, order), (row) => [row.createdAt, row.id]);
+  return actionPages(db, cursor, {});
 }

@@ -2,7 +2,7 @@ import type { adminRoutes, ReviewedStore } from '@marketplace/contract/admin';
 import type { Page } from '@marketplace/contract/fields';
 import type { RouteParts } from '@marketplace/contract/route';
 import { text, type Text } from '@marketplace/contract/texts';
-import { and, eq, inArray, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Caller } from '../../core/caller';
 import type { Context } from '../../core/context';
 import { recordChanged } from '../../core/events';
@@ -14,7 +14,7 @@ import { users } from '../../db/schema/accounts';
 import { offers } from '../../db/schema/offers';
 import { isOpenRepair, repairs } from '../../db/schema/repairs';
 import { stores } from '../../db/schema/stores';
-import { storeMatches } from '../stores/directory';
+import { storeMatches, storePatterns } from '../stores/directory';
 import {
   announceStore,
   changeStore,
@@ -44,7 +44,8 @@ export async function listStoresForReview(
   context: Context,
   { status, q, cursor }: RouteParts<typeof adminRoutes.listStoresForReview>['query'],
 ): Promise<Page<ReviewedStore>> {
-  const wanted = and(eq(stores.status, status), storeMatches(q), afterText(stores.slug, cursor));
+  const matches = q ? storeMatches(sql.param(storePatterns(q))) : undefined;
+  const wanted = and(eq(stores.status, status), matches, afterText(stores.slug, cursor));
   return pageOf(await selectStores(context, wanted), (store) => [store.slug]);
 }
 

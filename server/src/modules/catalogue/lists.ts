@@ -1,12 +1,18 @@
 import type { Page } from '@marketplace/contract/fields';
 import type { ProductQuery, ProductSort, ProductSummary } from '@marketplace/contract/products';
-import { and, asc, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../core/context';
-import { byTime, pageOf, readCursor, rowsPerRead, timePosition } from '../../core/paging';
+import {
+  mapPage,
+  pageOf,
+  pagesByTime,
+  readCursor,
+  rowsPerRead,
+  timePosition,
+} from '../../core/paging';
 import { products } from '../../db/schema/catalogue';
 import { given, preparedByShape } from '../../db/statements';
-import { ofOwnStore } from '../stores/stores';
 import { onSale, summaryColumns, summaryOf, type SummaryRow } from './products';
 import { wordBeginnings } from './searchWords';
 
@@ -32,10 +38,6 @@ interface Shape {
   sieve?: { of: keyof typeof reach; by: 'reading down' | 'own index' };
 }
 
-function onlyIf(wanted: boolean, condition: SQL | undefined): SQL | undefined {
-  return wanted ? condition : undefined;
-}
-
 const selectPage = preparedByShape((db, shape: Shape) => {
   const { by, falling } = orders[shape.sort];
   const { sieve } = shape;
@@ -46,18 +48,17 @@ const selectPage = preparedByShape((db, shape: Shape) => {
   const sieves = {
     words: sql`search_words @@ ${given('words')}::tsquery`,
     price: and(
-      onlyIf(shape.min, sql`price_cents >= ${given('minCents')}`),
-      onlyIf(shape.max, sql`price_cents <= ${given('maxCents')}`),
+      sql`price_cents >= ${given('minCents')}`.if(shape.min),
+      sql`price_cents <= ${given('maxCents')}`.if(shape.max),
     ),
   };
   const sought = and(
     onSale,
-    onlyIf(shape.category, eq(products.categoryId, given('categoryId'))),
-    onlyIf(shape.country, eq(products.storeCountry, given('country'))),
-    onlyIf(sieve?.of !== 'price', sieves.price),
-    onlyIf(
+    eq(products.categoryId, given('categoryId')).if(shape.category),
+    eq(products.storeCountry, given('country')).if(shape.country),
+    sieves.price?.if(sieve?.of !== 'price'),
+    sql`(${products[by]}, ${products.id}) ${beyond} (${given('lastValue')}, ${given('lastId')})`.if(
       shape.cursor,
-      sql`(${products[by]}, ${products.id}) ${beyond} (${given('lastValue')}, ${given('lastId')})`,
     ),
   );
   const listed = sql`select id, ${products[by]} as sorted, price_cents, search_words
@@ -107,17 +108,17 @@ export async function listProducts(
   return pageOf(rows.map(summaryOf), (product) => [product[by], product.id]);
 }
 
+const ownProductPages = pagesByTime(products, ['createdAt', 'id'], ({ db, after }) =>
+  db
+    .select(summaryColumns)
+    .from(products)
+    .where(and(eq(products.storeId, given('storeId')), after)),
+);
+
 export async function listOwnProducts(
   { db }: Context,
   storeId: string | null,
   cursor: string | undefined,
 ): Promise<Page<ProductSummary>> {
-  const { after, order } = byTime(products.createdAt, products.id, cursor);
-  const rows = await db
-    .select(summaryColumns)
-    .from(products)
-    .where(and(ofOwnStore(products.storeId, storeId), after))
-    .orderBy(...order)
-    .limit(rowsPerRead);
-  return pageOf(rows.map(summaryOf), (product) => [product.createdAt, product.id]);
+  return mapPage(await ownProductPages(db, cursor, { storeId }), summaryOf);
 }

@@ -2,10 +2,19 @@ import type { Page } from '@marketplace/contract/fields';
 import type { WishlistItem } from '@marketplace/contract/products';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../core/context';
-import { byTime, pageOf, rowsPerRead } from '../../core/paging';
+import { mapPage, pagesByTime } from '../../core/paging';
 import { notFound } from '../../core/refusal';
 import { products, wishlistItems as items } from '../../db/schema/catalogue';
+import { given } from '../../db/statements';
 import { onSale, summaryColumns, summaryOf } from './products';
+
+const wishlistPages = pagesByTime(items, ['addedAt', 'productId'], ({ db, after }) =>
+  db
+    .select({ productId: items.productId, addedAt: items.addedAt, product: summaryColumns })
+    .from(items)
+    .innerJoin(products, eq(products.id, items.productId))
+    .where(and(eq(items.userId, given('userId')), onSale, after)),
+);
 
 /** A product that is off sale stays saved, and shows again when it is back. */
 export async function listWishlist(
@@ -13,18 +22,8 @@ export async function listWishlist(
   userId: string,
   cursor: string | undefined,
 ): Promise<Page<WishlistItem>> {
-  const { after, order } = byTime(items.addedAt, items.productId, cursor);
-  const rows = await db
-    .select({ productId: items.productId, addedAt: items.addedAt, product: summaryColumns })
-    .from(items)
-    .innerJoin(products, eq(products.id, items.productId))
-    .where(and(eq(items.userId, userId), onSale, after))
-    .orderBy(...order)
-    .limit(rowsPerRead);
-  return pageOf(
-    rows.map((row) => ({ ...row, userId, product: summaryOf(row.product) })),
-    (item) => [item.addedAt, item.productId],
-  );
+  const page = await wishlistPages(db, cursor, { userId });
+  return mapPage(page, (row) => ({ ...row, userId, product: summaryOf(row.product) }));
 }
 
 export async function saveToWishlist(

@@ -2,13 +2,13 @@ import { chatParties, type ChatParty, type Conversation } from '@marketplace/con
 import type { Page } from '@marketplace/contract/fields';
 import { and, eq, getTableColumns, gt, isNotNull, lt, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../core/context';
-import { byTime, cappedCount, pageOf, rowsPerRead } from '../../core/paging';
+import { cappedCount, mapPage, pagesByTime, rowsPerRead, type Reading } from '../../core/paging';
 import { found } from '../../core/refusal';
 import { users } from '../../db/schema/accounts';
 import { conversations, messages } from '../../db/schema/chat';
 import { stores } from '../../db/schema/stores';
-import { onlyRow, prepared, subquery } from '../../db/statements';
-import { ofOwnStore, storeSummaryColumns } from '../stores/stores';
+import { given, onlyRow, prepared, subquery } from '../../db/statements';
+import { storeSummaryColumns } from '../stores/stores';
 import { markerOf, ownConversation, type Party } from './parties';
 
 const inConversation = eq(messages.conversationId, conversations.id);
@@ -29,13 +29,12 @@ type Row = typeof conversations.$inferSelect &
   Pick<Conversation, 'buyerName' | 'store' | 'lastMessage' | 'unreadCount'>;
 
 function seenBy(userId: string, row: Row): Conversation {
-  const role = row.buyerId === userId ? 'buyer' : 'store';
-  return {
-    ...row,
+  const role: ChatParty = row.buyerId === userId ? 'buyer' : 'store';
+  return Object.assign(row, {
     role,
     unreadCount: row[markerOf[role]] < row.lastSequence ? row.unreadCount : 0,
     readUpTo: { buyer: row.buyerReadUpTo, store: row.storeReadUpTo },
-  };
+  });
 }
 
 const selectConversation = prepared((db) =>
@@ -56,55 +55,64 @@ export async function readConversation(
   return seenBy(userId, found(row));
 }
 
-export function conversationsOf({ userId, storeId }: Party, role: ChatParty): SQL {
-  if (role === 'buyer') return eq(conversations.buyerId, userId);
-  return ofOwnStore(conversations.storeId, storeId);
-}
+/** The conversations of the given user, and of the given store. */
+export const conversationsOf: Record<ChatParty, SQL> = {
+  buyer: eq(conversations.buyerId, given('userId')),
+  store: eq(conversations.storeId, given('storeId')),
+};
+
+const conversationPages = pagesByTime(
+  conversations,
+  ['lastMessageAt', 'id'],
+  ({ db, after, order, filter: sides }: Reading<readonly ChatParty[]>) => {
+    // A page from each side's index, where one scan of both would have to sort them all.
+    const latestIds = sides.map((side) =>
+      db
+        .select({ id: conversations.id })
+        .from(conversations)
+        .where(and(conversationsOf[side], isNotNull(conversations.lastMessageAt), after))
+        .orderBy(...order)
+        .limit(rowsPerRead),
+    );
+    return db
+      .select(columns)
+      .from(conversations)
+      .innerJoin(users, eq(users.id, conversations.buyerId))
+      .innerJoin(stores, eq(stores.id, conversations.storeId))
+      .where(sql`${conversations.id} = any(array(${sql.join(latestIds, sql` union all `)}))`);
+  },
+);
 
 export async function listConversations(
   { db }: Context,
-  caller: Party,
+  { userId, storeId }: Party,
   { role, cursor }: { role?: ChatParty; cursor?: string },
 ): Promise<Page<Conversation>> {
-  const { after, order } = byTime(conversations.lastMessageAt, conversations.id, cursor);
-  // A page from each side's index, where one scan of both would have to sort them all.
-  const latestIds = (role ? [role] : chatParties).map((side) =>
-    db
-      .select({ id: conversations.id })
-      .from(conversations)
-      .where(and(conversationsOf(caller, side), isNotNull(conversations.lastMessageAt), after))
-      .orderBy(...order)
-      .limit(rowsPerRead),
+  const page = await conversationPages(
+    db,
+    cursor,
+    { userId, storeId },
+    role ? [role] : chatParties,
   );
-  const rows = await db
-    .select(columns)
-    .from(conversations)
-    .innerJoin(users, eq(users.id, conversations.buyerId))
-    .innerJoin(stores, eq(stores.id, conversations.storeId))
-    .where(sql`${conversations.id} = any(array(${sql.join(latestIds, sql` union all `)}))`)
-    .orderBy(...order)
-    .limit(rowsPerRead);
-  return pageOf(
-    rows.map((row) => seenBy(caller.userId, row)),
-    ({ lastMessageAt, id }) => [lastMessageAt, id],
-  );
+  return mapPage(page, (row) => seenBy(userId, row));
 }
+
+const unreadAs = (role: ChatParty): SQL<number> =>
+  cappedCount(
+    conversations,
+    and(conversationsOf[role], lt(conversations[markerOf[role]], conversations.lastSequence)),
+  );
+
+const selectUnreadCounts = prepared((db) =>
+  db
+    .select({ buyer: unreadAs('buyer'), store: unreadAs('store') })
+    .from(users)
+    .where(eq(users.id, given('userId'))),
+);
 
 export function countUnreadConversations(
   { db }: Context,
-  caller: Party,
+  { userId, storeId }: Party,
 ): Promise<Record<ChatParty, number>> {
-  const unreadAs = (role: ChatParty): SQL<number> =>
-    cappedCount(
-      conversations,
-      and(
-        conversationsOf(caller, role),
-        lt(conversations[markerOf[role]], conversations.lastSequence),
-      ),
-    );
-  return db
-    .select({ buyer: unreadAs('buyer'), store: unreadAs('store') })
-    .from(users)
-    .where(eq(users.id, caller.userId))
-    .then(onlyRow);
+  return selectUnreadCounts(db).execute({ userId, storeId }).then(onlyRow);
 }

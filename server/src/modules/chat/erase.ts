@@ -8,24 +8,28 @@ import { conversationsOf } from './conversations';
 import { markerOf, type Party } from './parties';
 
 /** Removes what a person wrote, its photos, and the notifications that name them as its writer. */
-export async function eraseMessages(tx: Transaction, person: Party): Promise<void> {
+export async function eraseMessages(tx: Transaction, { userId, storeId }: Party): Promise<void> {
   const { db } = tx;
+  const person = { userId, storeId };
   for (const role of chatParties) {
-    const theirs = conversationsOf(person, role);
+    const theirs = conversationsOf[role];
     // All that the other side had left to read is about to go.
     await db
       .update(conversations)
       .set({ [markerOf[otherSide[role]]]: sql`${conversations.lastSequence}` })
-      .where(theirs);
+      .where(theirs)
+      .execute(person);
 
     const ids = db.select({ id: conversations.id }).from(conversations).where(theirs);
     await db
       .delete(notifications)
-      .where(and(eq(notifications.type, 'message'), inArray(notifications.refId, ids)));
+      .where(and(eq(notifications.type, 'message'), inArray(notifications.refId, ids)))
+      .execute(person);
     const erased = await db
       .delete(messages)
       .where(and(inArray(messages.conversationId, ids), eq(messages.by, role)))
-      .returning({ id: messages.id, photo: messages.photo });
+      .returning({ id: messages.id, photo: messages.photo })
+      .execute(person);
     for (const { id, photo } of erased) if (photo) await detachPhotos(tx, id);
   }
 }

@@ -16,7 +16,7 @@ import { pageOf, readCursor, rowsPerRead } from '../../core/paging';
 import { conflict } from '../../core/refusal';
 import type { Transaction } from '../../core/transaction';
 import { conversations, messages } from '../../db/schema/chat';
-import { given, onlyRow, prepared } from '../../db/statements';
+import { given, onlyRow, prepared, preparedByShape } from '../../db/statements';
 import { attachPhotos } from '../media/links';
 import { markNotificationsRead } from '../notifications/list';
 import { markerOf, requireParty } from './parties';
@@ -129,6 +129,20 @@ export async function markRead(
 
 const position = z.tuple([readMarker.shape.sequence]);
 
+const selectMessages = preparedByShape((db, continued: boolean) =>
+  db
+    .select()
+    .from(messages)
+    .where(
+      and(
+        eq(messages.conversationId, given('conversationId')),
+        lt(messages.sequence, given('before')).if(continued),
+      ),
+    )
+    .orderBy(desc(messages.sequence))
+    .limit(rowsPerRead),
+);
+
 export async function listMessages(
   context: Context,
   conversationId: string,
@@ -136,13 +150,11 @@ export async function listMessages(
   cursor: string | undefined,
 ): Promise<Page<Message>> {
   await requireParty(context, conversationId, userId);
-  const older = cursor ? lt(messages.sequence, readCursor(cursor, position)[0]) : undefined;
-  const rows = await context.db
-    .select()
-    .from(messages)
-    .where(and(eq(messages.conversationId, conversationId), older))
-    .orderBy(desc(messages.sequence))
-    .limit(rowsPerRead);
+  const [before] = cursor ? readCursor(cursor, position) : [];
+  const rows = await selectMessages(context.db, Boolean(cursor)).execute({
+    conversationId,
+    before,
+  });
   return pageOf(rows, ({ sequence }) => [sequence]);
 }
 

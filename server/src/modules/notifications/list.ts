@@ -1,18 +1,25 @@
 import type { Page } from '@marketplace/contract/fields';
 import type { Language } from '@marketplace/contract/languages';
 import type { Notification } from '@marketplace/contract/notifications';
-import { and, eq, not, type SQL } from 'drizzle-orm';
+import { and, eq, not, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Context } from '../../core/context';
-import { byTime, cappedCount, pageOf, rowsPerRead } from '../../core/paging';
+import { cappedCount, mapPage, pagesByTime } from '../../core/paging';
 import type { Transaction } from '../../core/transaction';
 import { translate } from '../../core/translate';
 import { users } from '../../db/schema/accounts';
 import { notifications } from '../../db/schema/notifications';
-import { onlyRow } from '../../db/statements';
+import { given, onlyRow, prepared } from '../../db/statements';
 
-function unreadBy(userId: string): SQL | undefined {
+function unreadBy(userId: string | Placeholder): SQL | undefined {
   return and(eq(notifications.userId, userId), not(notifications.read));
 }
+
+const notificationPages = pagesByTime(notifications, ['createdAt', 'id'], ({ db, after }) =>
+  db
+    .select()
+    .from(notifications)
+    .where(and(eq(notifications.userId, given('userId')), after)),
+);
 
 export async function listNotifications(
   { db }: Context,
@@ -20,25 +27,19 @@ export async function listNotifications(
   language: Language,
   cursor: string | undefined,
 ): Promise<Page<Notification>> {
-  const { after, order } = byTime(notifications.createdAt, notifications.id, cursor);
-  const rows = await db
-    .select()
-    .from(notifications)
-    .where(and(eq(notifications.userId, userId), after))
-    .orderBy(...order)
-    .limit(rowsPerRead);
-  return pageOf(
-    rows.map((row) => ({ ...row, text: translate(row.text, language) })),
-    ({ createdAt, id }) => [createdAt, id],
-  );
+  const page = await notificationPages(db, cursor, { userId });
+  return mapPage(page, (row) => ({ ...row, text: translate(row.text, language) }));
 }
 
-export function countUnread({ db }: Context, userId: string): Promise<{ count: number }> {
-  return db
-    .select({ count: cappedCount(notifications, unreadBy(userId)) })
+const selectUnreadCount = prepared((db) =>
+  db
+    .select({ count: cappedCount(notifications, unreadBy(given('userId'))) })
     .from(users)
-    .where(eq(users.id, userId))
-    .then(onlyRow);
+    .where(eq(users.id, given('userId'))),
+);
+
+export function countUnread({ db }: Context, userId: string): Promise<{ count: number }> {
+  return selectUnreadCount(db).execute({ userId }).then(onlyRow);
 }
 
 /** Marks all of a person's notifications as read, or those about one record, on all their devices. */

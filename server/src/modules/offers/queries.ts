@@ -13,13 +13,13 @@ import { and, eq, getTableColumns, or, type SQL } from 'drizzle-orm';
 import type { Caller } from '../../core/caller';
 import type { Context } from '../../core/context';
 import { timelineOf } from '../../core/history';
-import { byTime, cappedCount, pageOf, rowsPerRead } from '../../core/paging';
+import { cappedCount, mapPage, pagesByTime, type Reading } from '../../core/paging';
 import { found } from '../../core/refusal';
 import { users } from '../../db/schema/accounts';
 import { offers, offerSettlements as settlements } from '../../db/schema/offers';
 import { stores } from '../../db/schema/stores';
-import { given, onlyRow, prepared } from '../../db/statements';
-import { ofOwnStore, storeSummaryColumns } from '../stores/stores';
+import { given, onlyRow, prepared, preparedByShape } from '../../db/statements';
+import { storeSummaryColumns } from '../stores/stores';
 
 type OfferQuery = RouteParts<typeof offerRoutes.listOffers>['query'];
 
@@ -38,21 +38,20 @@ const summaryColumns = {
 type SummaryRow = typeof offers.$inferSelect &
   Pick<OfferSummary, 'senderName' | 'store' | 'settlement'>;
 
-function summaryFor(userId: string, row: SummaryRow): OfferSummary {
-  return {
-    ...row,
-    role: row.senderId === userId ? 'sender' : 'store',
+function summaryFor<Row extends SummaryRow>(userId: string, row: Row): Row & OfferSummary {
+  return Object.assign(row, {
+    role: row.senderId === userId ? ('sender' as const) : ('store' as const),
     agreedPriceCents: row.status === 'accepted' ? standingPriceCents(row) : null,
     imageKeys: row.photos.map(({ key }) => key),
     cover: row.photos[0] ?? null,
-  };
+  });
 }
 
 const selectOffer = prepared((db) =>
   db
     .select({
       ...summaryColumns,
-      streetAddress: stores.streetAddress,
+      storeStreetAddress: stores.streetAddress,
       timeline: timelineOf<OfferMove, OfferRole>(offers.id),
     })
     .from(offers)
@@ -69,58 +68,63 @@ const selectOffer = prepared((db) =>
 
 export async function readOffer({ db }: Context, id: string, userId: string): Promise<Offer> {
   const [visible] = await selectOffer(db).execute({ id, userId });
-  const { streetAddress, ...row } = found(visible);
-  return {
-    ...row,
-    ...summaryFor(userId, row),
-    storeStreetAddress: row.status === 'accepted' ? streetAddress : null,
-  };
+  const offer = summaryFor(userId, found(visible));
+  if (offer.status !== 'accepted') offer.storeStreetAddress = null;
+  return offer;
 }
 
-function offersOf({ userId, storeId }: Caller, role: OfferParty): SQL {
-  if (role === 'sender') return eq(offers.senderId, userId);
-  return ofOwnStore(offers.storeId, storeId);
-}
+const whose: Record<OfferParty, SQL> = {
+  sender: eq(offers.senderId, given('userId')),
+  store: eq(offers.storeId, given('storeId')),
+};
+
+const offerPages = pagesByTime(
+  offers,
+  ['updatedAt', 'id'],
+  ({ db, after, filter: { role, status, stage } }: Reading<Omit<OfferQuery, 'cursor'>>) =>
+    db
+      .select(summaryColumns)
+      .from(offers)
+      .innerJoin(users, eq(users.id, offers.senderId))
+      .innerJoin(stores, eq(stores.id, offers.storeId))
+      .leftJoin(settlements, eq(settlements.offerId, offers.id))
+      .where(
+        and(
+          whose[role],
+          status && eq(offers.status, status),
+          stage && eq(offers.stage, stage),
+          after,
+        ),
+      ),
+  ({ stage }) => stage === 'needs_reply',
+);
 
 export async function listOffers(
   { db }: Context,
-  caller: Caller,
+  { userId, storeId }: Caller,
   { role, status, stage, cursor }: OfferQuery,
 ): Promise<Page<OfferSummary>> {
-  const first = stage === 'needs_reply' ? 'oldest' : 'newest';
-  const { after, order } = byTime(offers.updatedAt, offers.id, cursor, first);
-  const rows = await db
-    .select(summaryColumns)
-    .from(offers)
-    .innerJoin(users, eq(users.id, offers.senderId))
-    .innerJoin(stores, eq(stores.id, offers.storeId))
-    .leftJoin(settlements, eq(settlements.offerId, offers.id))
-    .where(
-      and(
-        offersOf(caller, role),
-        status && eq(offers.status, status),
-        stage && eq(offers.stage, stage),
-        after,
-      ),
-    )
-    .orderBy(...order)
-    .limit(rowsPerRead);
-  return pageOf(
-    rows.map((row) => summaryFor(caller.userId, row)),
-    (offer) => [offer.updatedAt, offer.id],
-  );
+  const page = await offerPages(db, cursor, { userId, storeId }, { role, status, stage });
+  return mapPage(page, (row) => summaryFor(userId, row));
 }
 
-export function countOffers(
-  { db }: Context,
-  caller: Caller,
-  role: OfferParty,
-): Promise<Record<OfferStage, number>> {
+const selectCounts = preparedByShape((db, role: OfferParty) => {
   const counts = Object.fromEntries(
     offerStages.map((stage) => [
       stage,
-      cappedCount(offers, and(offersOf(caller, role), eq(offers.stage, stage))),
+      cappedCount(offers, and(whose[role], eq(offers.stage, stage))),
     ]),
   ) as Record<OfferStage, SQL<number>>;
-  return db.select(counts).from(users).where(eq(users.id, caller.userId)).then(onlyRow);
+  return db
+    .select(counts)
+    .from(users)
+    .where(eq(users.id, given('userId')));
+});
+
+export function countOffers(
+  { db }: Context,
+  { userId, storeId }: Caller,
+  role: OfferParty,
+): Promise<Record<OfferStage, number>> {
+  return selectCounts(db, role).execute({ userId, storeId }).then(onlyRow);
 }

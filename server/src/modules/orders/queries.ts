@@ -9,18 +9,18 @@ import type {
   SiblingOrder,
 } from '@marketplace/contract/orders';
 import type { RouteParts } from '@marketplace/contract/route';
-import { and, eq, getTableColumns, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, or, sql } from 'drizzle-orm';
 import type { Caller } from '../../core/caller';
 import type { Context } from '../../core/context';
 import { timelineOf } from '../../core/history';
-import { byTime, pageOf, rowsPerRead } from '../../core/paging';
+import { mapPage, pagesByTime, type Reading } from '../../core/paging';
 import { found, notFound } from '../../core/refusal';
 import { users } from '../../db/schema/accounts';
 import { products } from '../../db/schema/catalogue';
 import { isLive, orderLines, orders, payments } from '../../db/schema/orders';
 import { stores } from '../../db/schema/stores';
 import { given, onlyRow, prepared, subquery } from '../../db/statements';
-import { ofOwnStore, storeSummaryColumns } from '../stores/stores';
+import { storeSummaryColumns } from '../stores/stores';
 import type { OrderRow } from './engine';
 import { totalOf } from './payments';
 
@@ -120,58 +120,58 @@ export async function ordersOfCheckout({ db }: Context, checkoutId: string): Pro
   return rows.map((row) => orderFor('buyer', row));
 }
 
-interface ListQuery {
-  status?: OrderStatus;
-  cursor?: string;
-}
+const whose = {
+  buyer: eq(orders.buyerId, given('userId')),
+  store: eq(orders.storeId, given('storeId')),
+  searched: or(
+    eq(orders.number, given('wanted')),
+    eq(orders.buyerId, subquery(sql`select id from ${users} where email = ${given('wanted')}`)),
+  ),
+  all: undefined,
+};
 
-async function pageOfOrders(
+const orderPages = pagesByTime(
+  orders,
+  ['createdAt', 'id'],
+  ({
+    db,
+    after,
+    filter: { of, status },
+  }: Reading<{ of: keyof typeof whose; status?: OrderStatus }>) =>
+    db
+      .select({
+        ...orderColumns,
+        firstLine: subquery<OrderLine>(
+          sql`select ${line} ${ofLines} and ${orderLines.position} = 0`,
+        ),
+        lineCount: subquery<number>(sql`select count(*)::int ${ofLines}`),
+      })
+      .from(orders)
+      .innerJoin(users, eq(users.id, orders.buyerId))
+      .innerJoin(stores, eq(stores.id, orders.storeId))
+      .where(and(whose[of], status && eq(orders.status, status), after)),
+);
+
+export async function listOrders(
   { db }: Context,
-  role: OrderRole,
-  which: SQL | undefined,
-  { status, cursor }: ListQuery,
-): Promise<Page<OrderSummary>> {
-  const { after, order } = byTime(orders.createdAt, orders.id, cursor);
-  const rows = await db
-    .select({
-      ...orderColumns,
-      firstLine: subquery<OrderLine>(sql`select ${line} ${ofLines} and ${orderLines.position} = 0`),
-      lineCount: subquery<number>(sql`select count(*)::int ${ofLines}`),
-    })
-    .from(orders)
-    .innerJoin(users, eq(users.id, orders.buyerId))
-    .innerJoin(stores, eq(stores.id, orders.storeId))
-    .where(and(which, status && eq(orders.status, status), after))
-    .orderBy(...order)
-    .limit(rowsPerRead);
-  return pageOf(
-    rows.map((row) => ({ ...row, role })),
-    (row) => [row.createdAt, row.id],
-  );
-}
-
-export function listOrders(
-  context: Context,
   { userId, storeId }: Caller,
-  { role, ...query }: RouteParts<typeof orderRoutes.listOrders>['query'],
+  { role, status, cursor }: RouteParts<typeof orderRoutes.listOrders>['query'],
 ): Promise<Page<OrderSummary>> {
-  const ofStore = ofOwnStore(orders.storeId, storeId);
-  return pageOfOrders(
-    context,
-    role,
-    role === 'buyer' ? eq(orders.buyerId, userId) : ofStore,
-    query,
-  );
+  const page = await orderPages(db, cursor, { userId, storeId }, { of: role, status });
+  return mapPage(page, (row) => Object.assign(row, { role }));
 }
 
 /** For the back office: every order, or those with this number or this buyer's email. */
-export function findOrders(
-  context: Context,
-  { q, ...query }: ListQuery & { q?: string },
+export async function findOrders(
+  { db }: Context,
+  { q, status, cursor }: { q?: string; status?: OrderStatus; cursor?: string },
 ): Promise<Page<OrderSummary>> {
   const wanted = q?.replace(/^#\s*/, '').toLowerCase();
-  if (!wanted) return pageOfOrders(context, 'admin', undefined, query);
-  const buyer = context.db.select({ id: users.id }).from(users).where(eq(users.email, wanted));
-  const matches = or(eq(orders.number, wanted), eq(orders.buyerId, buyer));
-  return pageOfOrders(context, 'admin', matches, query);
+  const page = await orderPages(
+    db,
+    cursor,
+    { wanted },
+    { of: wanted ? 'searched' : 'all', status },
+  );
+  return mapPage(page, (row) => Object.assign(row, { role: 'admin' as const }));
 }

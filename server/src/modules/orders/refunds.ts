@@ -7,7 +7,7 @@ import type { Context } from '../../core/context';
 import { system } from '../../core/flowEngine';
 import type { ScheduledJob } from '../../core/jobs';
 import { notify } from '../../core/notify';
-import { byTime, pageOf, rowsPerRead } from '../../core/paging';
+import { pagesByTime } from '../../core/paging';
 import { conflict, found } from '../../core/refusal';
 import { transact, type Transaction } from '../../core/transaction';
 import { users } from '../../db/schema/accounts';
@@ -124,29 +124,33 @@ export const retryDueRefunds: ScheduledJob = {
   },
 };
 
-/** The longest wait first. */
-export async function listFailingRefunds(
+const needsAdmin = or(
+  gte(refunds.failures, refundFailures.shownToAdmins),
+  lt(refunds.createdAt, secondsFromNow(-stuckAfterSeconds)),
+);
+
+const failingRefundPages = pagesByTime(
+  refunds,
+  ['createdAt', 'id'],
+  ({ db, after }) =>
+    db
+      .select({
+        ...getTableColumns(refunds),
+        orderNumber: orders.number,
+        buyerName: users.displayName,
+      })
+      .from(refunds)
+      .innerJoin(users, eq(users.id, refunds.buyerId))
+      .leftJoin(orders, eq(orders.id, refunds.orderId))
+      .where(and(unreturned, needsAdmin, after)),
+  () => true,
+);
+
+export function listFailingRefunds(
   { db }: Context,
   cursor: string | undefined,
 ): Promise<Page<FailingRefund>> {
-  const { after, order } = byTime(refunds.createdAt, refunds.id, cursor, 'oldest');
-  const needsAdmin = or(
-    gte(refunds.failures, refundFailures.shownToAdmins),
-    lt(refunds.createdAt, secondsFromNow(-stuckAfterSeconds)),
-  );
-  const rows = await db
-    .select({
-      ...getTableColumns(refunds),
-      orderNumber: orders.number,
-      buyerName: users.displayName,
-    })
-    .from(refunds)
-    .innerJoin(users, eq(users.id, refunds.buyerId))
-    .leftJoin(orders, eq(orders.id, refunds.orderId))
-    .where(and(unreturned, needsAdmin, after))
-    .orderBy(...order)
-    .limit(rowsPerRead);
-  return pageOf(rows, (refund) => [refund.createdAt, refund.id]);
+  return failingRefundPages(db, cursor, {});
 }
 
 /** One more try, at an admin's word. The refund stays on their list until the money is back. */

@@ -6,13 +6,13 @@ import { and, eq, getTableColumns, or } from 'drizzle-orm';
 import type { Caller } from '../../core/caller';
 import type { Context } from '../../core/context';
 import { timelineOf } from '../../core/history';
-import { byTime, pageOf, rowsPerRead } from '../../core/paging';
+import { mapPage, pagesByTime, type Reading } from '../../core/paging';
 import { found } from '../../core/refusal';
 import { users } from '../../db/schema/accounts';
 import { repairs } from '../../db/schema/repairs';
 import { stores } from '../../db/schema/stores';
 import { given, prepared } from '../../db/statements';
-import { ofOwnStore, storeSummaryColumns } from '../stores/stores';
+import { storeSummaryColumns } from '../stores/stores';
 
 type RepairQuery = RouteParts<typeof repairRoutes.listRepairs>['query'];
 type SummaryRow = typeof repairs.$inferSelect & Pick<RepairSummary, 'requesterName' | 'store'>;
@@ -23,20 +23,19 @@ const summaryColumns = {
   store: storeSummaryColumns,
 };
 
-function summaryFor(userId: string, row: SummaryRow): RepairSummary {
-  return {
-    ...row,
-    role: row.requesterId === userId ? 'requester' : 'store',
+function summaryFor<Row extends SummaryRow>(userId: string, row: Row): Row & RepairSummary {
+  return Object.assign(row, {
+    role: row.requesterId === userId ? ('requester' as const) : ('store' as const),
     imageKeys: row.photos.map(({ key }) => key),
     cover: row.photos[0] ?? null,
-  };
+  });
 }
 
 const selectRepair = prepared((db) =>
   db
     .select({
       ...summaryColumns,
-      streetAddress: stores.streetAddress,
+      storeStreetAddress: stores.streetAddress,
       timeline: timelineOf<RepairMove, RepairRole>(repairs.id),
     })
     .from(repairs)
@@ -52,33 +51,33 @@ const selectRepair = prepared((db) =>
 
 export async function readRepair({ db }: Context, id: string, userId: string): Promise<Repair> {
   const [visible] = await selectRepair(db).execute({ id, userId });
-  const { streetAddress, ...row } = found(visible);
-  return {
-    ...row,
-    ...summaryFor(userId, row),
-    storeStreetAddress: row.serviceType === 'visit_shop' ? streetAddress : null,
-  };
+  const repair = summaryFor(userId, found(visible));
+  if (repair.serviceType !== 'visit_shop') repair.storeStreetAddress = null;
+  return repair;
 }
+
+const whose = {
+  requester: eq(repairs.requesterId, given('userId')),
+  store: eq(repairs.storeId, given('storeId')),
+};
+
+const repairPages = pagesByTime(
+  repairs,
+  ['updatedAt', 'id'],
+  ({ db, after, filter: { role, status } }: Reading<Omit<RepairQuery, 'cursor'>>) =>
+    db
+      .select(summaryColumns)
+      .from(repairs)
+      .innerJoin(users, eq(users.id, repairs.requesterId))
+      .innerJoin(stores, eq(stores.id, repairs.storeId))
+      .where(and(whose[role], status && eq(repairs.status, status), after)),
+);
 
 export async function listRepairs(
   { db }: Context,
   { userId, storeId }: Caller,
   { role, status, cursor }: RepairQuery,
 ): Promise<Page<RepairSummary>> {
-  const theirs =
-    role === 'requester' ? eq(repairs.requesterId, userId) : ofOwnStore(repairs.storeId, storeId);
-
-  const { after, order } = byTime(repairs.updatedAt, repairs.id, cursor);
-  const rows = await db
-    .select(summaryColumns)
-    .from(repairs)
-    .innerJoin(users, eq(users.id, repairs.requesterId))
-    .innerJoin(stores, eq(stores.id, repairs.storeId))
-    .where(and(theirs, status && eq(repairs.status, status), after))
-    .orderBy(...order)
-    .limit(rowsPerRead);
-  return pageOf(
-    rows.map((row) => summaryFor(userId, row)),
-    (repair) => [repair.updatedAt, repair.id],
-  );
+  const page = await repairPages(db, cursor, { userId, storeId }, { role, status });
+  return mapPage(page, (row) => summaryFor(userId, row));
 }

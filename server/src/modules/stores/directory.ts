@@ -8,7 +8,7 @@ import {
   type storeRoutes,
   type StoreService,
 } from '@marketplace/contract/stores';
-import { and, desc, eq, gt, max, ne, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, max, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import type { Context } from '../../core/context';
@@ -17,7 +17,7 @@ import { found } from '../../core/refusal';
 import { offers } from '../../db/schema/offers';
 import { repairs } from '../../db/schema/repairs';
 import { stores } from '../../db/schema/stores';
-import { subquery } from '../../db/statements';
+import { given, preparedByShape, subquery } from '../../db/statements';
 import { storeSummaryColumns } from './stores';
 
 type StoreQuery = RouteParts<typeof storeRoutes.listStores>['query'];
@@ -49,39 +49,68 @@ const taking: Record<StoreService, SQL> = {
   repairs: eq(stores.acceptsRepairs, true),
 };
 
-/** Every word of the search occurs in the name or the city. `strpos` has no wildcards to escape. */
-export function storeMatches(search = ''): SQL | undefined {
-  const words = foldForSearch(search).split(' ').filter(Boolean);
-  return and(...words.map((word) => sql`strpos(${stores.searchText}, ${word}) > 0`));
+/** The `like` patterns of a search, each of whose words must occur in the name or the city. */
+export function storePatterns(search: string): string[] {
+  return foldForSearch(search)
+    .split(' ')
+    .map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+}
+
+export function storeMatches(patterns: SQLWrapper): SQL {
+  return sql`${stores.searchText} like all(${patterns}::text[])`;
 }
 
 const position = z.tuple([z.enum(['near', 'elsewhere']), z.string().regex(/^[^\0]*$/)]);
 
+const areas = {
+  near: eq(stores.country, given('near')),
+  elsewhere: ne(stores.country, given('near')),
+  anywhere: undefined,
+};
+
+interface Shape {
+  accepts: StoreService | undefined;
+  area: keyof typeof areas;
+  inCountry: boolean;
+  searched: boolean;
+}
+
+const selectStores = preparedByShape((db, { accepts, area, inCountry, searched }: Shape) =>
+  db
+    .select(storeColumns)
+    .from(stores)
+    .where(
+      and(
+        verified,
+        accepts && taking[accepts],
+        areas[area],
+        eq(stores.country, given('country')).if(inCountry),
+        storeMatches(given('patterns')).if(searched),
+        sql`${stores.ownerId} is distinct from ${given('callerId')}`,
+        gt(stores.slug, given('afterSlug')),
+      ),
+    )
+    .orderBy(stores.slug)
+    .limit(rowsPerRead),
+);
+
 export async function listStores(
   { db }: Context,
   { accepts, q, country, near, cursor }: StoreQuery,
-  callerId: string | undefined,
+  callerId: string | null,
 ): Promise<Page<Store>> {
-  const wanted = and(
-    verified,
-    accepts && taking[accepts],
-    country && eq(stores.country, country),
-    callerId === undefined ? undefined : ne(stores.ownerId, callerId),
-    storeMatches(q),
-  );
-  const read = (area: SQL | undefined, afterSlug?: string): Promise<Store[]> =>
-    db
-      .select(storeColumns)
-      .from(stores)
-      .where(and(wanted, area, afterSlug === undefined ? undefined : gt(stores.slug, afterSlug)))
-      .orderBy(stores.slug)
-      .limit(rowsPerRead);
+  const values = { country, near, callerId, patterns: q && storePatterns(q) };
+  const read = (area: Shape['area'], afterSlug = ''): Promise<Store[]> =>
+    selectStores(db, { accepts, area, inCountry: Boolean(country), searched: Boolean(q) }).execute({
+      ...values,
+      afterSlug,
+    });
 
   // Two reads in index order, where one sorted by nearness would have to visit every store.
   const [area, lastSlug] = cursor ? readCursor(cursor, position) : ['near', undefined];
-  const rows = near && area === 'near' ? await read(eq(stores.country, near), lastSlug) : [];
+  const rows = near && area === 'near' ? await read('near', lastSlug) : [];
   if (rows.length < rowsPerRead) {
-    const elsewhere = near && ne(stores.country, near);
+    const elsewhere = near ? 'elsewhere' : 'anywhere';
     rows.push(...(await read(elsewhere, area === 'elsewhere' ? lastSlug : undefined)));
   }
   return pageOf(rows, (store) => [store.country === near ? 'near' : 'elsewhere', store.slug]);
@@ -90,22 +119,18 @@ export async function listStores(
 /** How far back "recent" looks, so that it costs the same for a person with years of offers. */
 const recentDealings = 100;
 
-export function listRecentStores(
-  { db }: Context,
-  service: StoreService,
-  callerId: string,
-): Promise<Store[]> {
+const selectRecentStores = preparedByShape((db, service: StoreService) => {
   const sent = unionAll(
     db
       .select({ storeId: offers.storeId, createdAt: offers.createdAt })
       .from(offers)
-      .where(eq(offers.senderId, callerId))
+      .where(eq(offers.senderId, given('callerId')))
       .orderBy(desc(offers.updatedAt))
       .limit(recentDealings),
     db
       .select({ storeId: repairs.storeId, createdAt: repairs.createdAt })
       .from(repairs)
-      .where(eq(repairs.requesterId, callerId))
+      .where(eq(repairs.requesterId, given('callerId')))
       .orderBy(desc(repairs.updatedAt))
       .limit(recentDealings),
   ).as('sent');
@@ -121,6 +146,14 @@ export function listRecentStores(
     .where(and(verified, taking[service]))
     .orderBy(desc(dealings.latest))
     .limit(recentStoreCount);
+});
+
+export function listRecentStores(
+  { db }: Context,
+  service: StoreService,
+  callerId: string,
+): Promise<Store[]> {
+  return selectRecentStores(db, service).execute({ callerId });
 }
 
 export async function readVerifiedStore({ db }: Context, id: string): Promise<Store> {

@@ -5,7 +5,7 @@ import { listRecentStores, listStores, readVerifiedStore } from './directory';
 import { createStore, editStore, readOwnStore } from './ownStore';
 
 export const storeHandlers: Handlers<typeof storeRoutes & typeof ownStoreRoutes> = {
-  listStores: ({ caller, query }, context) => listStores(context, query, caller?.userId),
+  listStores: ({ caller, query }, context) => listStores(context, query, caller?.userId ?? null),
 
   listRecentStores: async ({ caller, query }, context) => ({
     items: await listRecentStores(context, query.accepts, caller.userId),

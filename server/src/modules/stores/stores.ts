@@ -2,8 +2,7 @@ import { slugOf } from '@marketplace/contract/ownStore';
 import { searchableText } from '@marketplace/contract/search';
 import { storeTakes, type StoreService } from '@marketplace/contract/stores';
 import { text } from '@marketplace/contract/texts';
-import { eq, sql, type SQL } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
+import { eq } from 'drizzle-orm';
 import { conflict, invalid } from '../../core/refusal';
 import type { Transaction } from '../../core/transaction';
 import { stores } from '../../db/schema/stores';
@@ -17,11 +16,6 @@ export const storeSummaryColumns = {
   city: stores.city,
   status: stores.status,
 };
-
-/** The rows of a person's own store, and none if they have no store. */
-export function ofOwnStore(column: PgColumn, storeId: string | null): SQL {
-  return storeId === null ? sql`false` : eq(column, storeId);
-}
 
 /** The columns that follow from a store's name and city. */
 export function namingOf(store: { name: string; city: string }): {

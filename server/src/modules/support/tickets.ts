@@ -11,11 +11,11 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../core/context';
 import { recordChanged } from '../../core/events';
 import { notify } from '../../core/notify';
-import { byTime, pageOf, rowsPerRead } from '../../core/paging';
+import { pagesByTime } from '../../core/paging';
 import { conflict, found } from '../../core/refusal';
 import type { Transaction } from '../../core/transaction';
 import { ticketReplies, tickets } from '../../db/schema/support';
-import { onlyRow } from '../../db/statements';
+import { given, onlyRow } from '../../db/statements';
 
 type TicketRow = typeof tickets.$inferSelect;
 
@@ -45,19 +45,19 @@ export async function readTicket(
   };
 }
 
-export async function listTickets(
+const ticketPages = pagesByTime(tickets, ['updatedAt', 'id'], ({ db, after }) =>
+  db
+    .select()
+    .from(tickets)
+    .where(and(eq(tickets.userId, given('userId')), after)),
+);
+
+export function listTickets(
   { db }: Context,
   userId: string,
   cursor: string | undefined,
 ): Promise<Page<TicketSummary>> {
-  const { after, order } = byTime(tickets.updatedAt, tickets.id, cursor);
-  const rows = await db
-    .select()
-    .from(tickets)
-    .where(and(eq(tickets.userId, userId), after))
-    .orderBy(...order)
-    .limit(rowsPerRead);
-  return pageOf(rows, (row) => [row.updatedAt, row.id]);
+  return ticketPages(db, cursor, { userId });
 }
 
 /** Returns the new ticket's id. */
