@@ -41,18 +41,18 @@ export interface OrderFacts {
 export const orderFlow: Flow<OrderStatus, OrderMove, OrderRole, OrderFacts> = {
   // prettier-ignore
   steps: [
-    { from: 'pending_payment', move: 'pay',          by: ['system'],                  to: 'paid' },
-    { from: 'pending_payment', move: 'expire',       by: ['system'],                  to: 'cancelled' },
-    { from: 'pending_payment', move: 'cancel',       by: ['store', 'admin'],          to: 'cancelled' },
-    { from: 'paid',            move: 'ship',         by: ['store'],                   to: 'shipped' },
-    { from: 'paid',            move: 'cancel',       by: ['buyer', 'store', 'admin'], to: 'cancelled' },
-    { from: 'shipped',         move: 'deliver',      by: ['store', 'admin'],          to: 'delivered' },
+    { from: 'pending_payment', move: 'pay',          by: ['system'],                   to: 'paid' },
+    { from: 'pending_payment', move: 'expire',       by: ['system'],                   to: 'cancelled' },
+    { from: 'pending_payment', move: 'cancel',       by: ['store', 'system', 'admin'], to: 'cancelled' },
+    { from: 'paid',            move: 'ship',         by: ['store'],                    to: 'shipped' },
+    { from: 'paid',            move: 'cancel',       by: ['buyer', 'store', 'admin'],  to: 'cancelled' },
+    { from: 'shipped',         move: 'deliver',      by: ['store', 'admin'],           to: 'delivered' },
     // An order is `refunded` only once the money is back.
-    { from: 'shipped',         move: 'refund',       by: ['admin'],                   to: 'shipped' },
-    { from: 'delivered',       move: 'refund',       by: ['admin'],                   to: 'delivered' },
-    { from: 'shipped',         move: 'return_money', by: ['system'],                  to: 'refunded' },
-    { from: 'delivered',       move: 'return_money', by: ['system'],                  to: 'refunded' },
-    { from: 'cancelled',       move: 'return_money', by: ['system'],                  to: 'refunded' },
+    { from: 'shipped',         move: 'refund',       by: ['admin'],                    to: 'shipped' },
+    { from: 'delivered',       move: 'refund',       by: ['admin'],                    to: 'delivered' },
+    { from: 'shipped',         move: 'return_money', by: ['system'],                   to: 'refunded' },
+    { from: 'delivered',       move: 'return_money', by: ['system'],                   to: 'refunded' },
+    { from: 'cancelled',       move: 'return_money', by: ['system'],                   to: 'refunded' },
   ],
 
   obstacle({ refundPending }, move) {

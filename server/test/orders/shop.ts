@@ -31,11 +31,11 @@ export async function openShop() {
   ] as const;
 
   /** A new buyer with €25.00 of goods from the first store and 2 × €10.99 from the second. */
-  async function fillCart() {
+  async function fillCart(secondOwner: Person = owners[1]) {
     const buyer = await signUp(server);
     const goods = [
       await addProduct(owners[0], { priceCents: 2500, stock: 3 }),
-      await addProduct(owners[1], { priceCents: 1099, stock: 3 }),
+      await addProduct(secondOwner, { priceCents: 1099, stock: 3 }),
     ] as const;
     await putInCart(buyer, goods[0].id);
     await putInCart(buyer, goods[1].id, 2);

@@ -14,6 +14,7 @@ import { users } from '../../db/schema/accounts';
 import { offers } from '../../db/schema/offers';
 import { isOpenRepair, repairs } from '../../db/schema/repairs';
 import { stores } from '../../db/schema/stores';
+import { cancelUnpaidOrdersAt } from '../orders/unpaid';
 import { storeMatches, storePatterns } from '../stores/directory';
 import {
   announceStore,
@@ -108,6 +109,7 @@ export async function suspendStore(
   if (store.status === 'suspended') return;
   const { name, ownerId: userId } = store;
   await setStatus(tx, store, 'suspended');
+  tx.afterCommit((context) => cancelUnpaidOrdersAt(context, id));
   const notice = note
     ? text('myStore.notice.suspendedBecause', { name, note })
     : text('myStore.notice.suspended', { name });

@@ -5,20 +5,13 @@ import { text } from '@marketplace/contract/texts';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../core/context';
 import { conflict } from '../../core/refusal';
-import type { Transaction } from '../../core/transaction';
+import { transact, type Transaction } from '../../core/transaction';
 import { translate } from '../../core/translate';
 import { isLive, orders, payments } from '../../db/schema/orders';
-import { holdBuyer, type OrderRow } from './engine';
-import {
-  charge,
-  livePayment,
-  stopPayment,
-  syncPayment,
-  totalOf,
-  unpaidOrders,
-  type Payment,
-} from './payments';
+import type { OrderRow } from './engine';
+import { charge, livePayment, stopPayment, syncPayment, totalOf, type Payment } from './payments';
 import { providerOf } from './provider';
+import { isUnpaid, payableOrders, unpaidOrders, type Checkout } from './unpaid';
 
 /**
  * The page of a checkout's live payment, created at the provider on first use. If the provider does
@@ -63,12 +56,13 @@ function fits(payment: Payment, unpaid: OrderRow[], method: PaymentMethod): bool
 /** Before paying again: learns how the last attempt ended, and stops it unless it can be used again. */
 export async function reviewLastAttempt(
   context: Context,
-  checkoutId: string,
+  checkout: Checkout,
   method: PaymentMethod,
 ): Promise<void> {
-  const payment = await livePayment(context, checkoutId);
+  const payment = await livePayment(context, checkout.checkoutId);
   if (!payment) return;
-  const usable = payment.pageUrl && fits(payment, await unpaidOrders(context, checkoutId), method);
+  const unpaid = await transact(context, (tx) => payableOrders(tx, checkout));
+  const usable = payment.pageUrl && fits(payment, unpaid, method);
   await (usable ? syncPayment : stopPayment)(context, payment);
 }
 
@@ -78,8 +72,7 @@ export async function payAgain(
   order: OrderRow,
   paymentMethod: PaymentMethod,
 ): Promise<void> {
-  await holdBuyer(tx, order.buyerId);
-  const unpaid = await unpaidOrders(tx, order.checkoutId);
+  const unpaid = await payableOrders(tx, order);
   if (unpaid.length === 0) return;
 
   const live = await livePayment(tx, order.checkoutId);
@@ -88,6 +81,6 @@ export async function payAgain(
   await tx.db
     .update(orders)
     .set({ paymentMethod })
-    .where(and(eq(orders.checkoutId, order.checkoutId), eq(orders.status, 'pending_payment')));
+    .where(and(eq(orders.checkoutId, order.checkoutId), isUnpaid));
   await charge(tx, order, unpaid, paymentMethod);
 }

@@ -13,6 +13,7 @@ import { postToWallets } from '../wallet/ledger';
 import { holdBuyer, orderEngine, type OrderInput, type OrderRow } from './engine';
 import { providerOf } from './provider';
 import { oweRefund } from './refunds';
+import { payableOrders, type Checkout } from './unpaid';
 
 export type Payment = typeof payments.$inferSelect;
 
@@ -29,14 +30,6 @@ export function requireOffered(context: Context, method: PaymentMethod): void {
   if (!offeredMethods(context).includes(method)) {
     throw invalid('paymentMethod', text('checkout.chooseMethod'));
   }
-}
-
-export function unpaidOrders({ db }: Context, checkoutId: string): Promise<OrderRow[]> {
-  return db
-    .select()
-    .from(orders)
-    .where(and(eq(orders.checkoutId, checkoutId), eq(orders.status, 'pending_payment')))
-    .orderBy(orders.createdAt, orders.number);
 }
 
 export function totalOf(some: { totalCents: number }[]): number {
@@ -65,7 +58,7 @@ async function markPaid(
 /** Pays for a checkout's unpaid orders from the wallet, or notes the payment that the provider will take. */
 export async function charge(
   tx: Transaction,
-  { checkoutId, buyerId }: Pick<OrderRow, 'checkoutId' | 'buyerId'>,
+  { checkoutId, buyerId }: Checkout,
   unpaid: OrderRow[],
   method: PaymentMethod,
 ): Promise<void> {
@@ -94,7 +87,7 @@ export function recordPaymentState(
   payment: Payment,
   state: PaymentState,
 ): Promise<void> {
-  const { ref, buyerId, checkoutId } = payment;
+  const { ref, buyerId } = payment;
   return transact(context, async (tx) => {
     await holdBuyer(tx, buyerId);
     const changed = await tx.db
@@ -110,7 +103,7 @@ export function recordPaymentState(
       .returning({ ref: payments.ref });
     if (changed.length === 0) return;
 
-    const unpaid = await unpaidOrders(tx, checkoutId);
+    const unpaid = await payableOrders(tx, payment);
     for (const { id } of unpaid) tx.publish(recordChanged({ kind: 'order', id }, [buyerId]));
     if (state.status !== 'succeeded') return;
 

@@ -1,16 +1,15 @@
-import type { OrderMove } from '@marketplace/contract/orderFlow';
-import type { Order, orderRoutes, PlacedOrders } from '@marketplace/contract/orders';
+import type { orderRoutes, PlacedOrders } from '@marketplace/contract/orders';
 import { text } from '@marketplace/contract/texts';
 import { eq } from 'drizzle-orm';
 import { countAttempt, type Allowance } from '../../core/attempts';
 import type { Context } from '../../core/context';
-import type { ApiRequest, Handlers } from '../../core/handlers';
+import type { Handlers } from '../../core/handlers';
+import { partyMoves } from '../../core/partyMoves';
 import { conflict, notFound, Refusal } from '../../core/refusal';
 import { orders, payments } from '../../db/schema/orders';
 import { onlyRow } from '../../db/statements';
 import { readUser } from '../accounts/users';
 import { checkOut } from './checkout';
-import type { OrderInput } from './engine';
 import { moveOrder } from './moves';
 import { payAgain, paymentPageOf, reviewLastAttempt } from './paymentPage';
 import { offeredMethods, recheckPaymentOf, requireOffered, syncPayment } from './payments';
@@ -23,14 +22,7 @@ import { tryRefund } from './refunds';
 const paymentsPerBuyer: Allowance = { name: 'payment', max: 60, perMinutes: 60 };
 const receiptsPerPerson: Allowance = { name: 'receipt', max: 600, perMinutes: 60 };
 
-type MoveRequest = Omit<ApiRequest<typeof orderRoutes.cancelOrder>, 'body'> & { body: OrderInput };
-
-function makeMove({ caller, params, body, commit }: MoveRequest, move: OrderMove): Promise<Order> {
-  return commit(async (tx) => {
-    await moveOrder(tx, params.id, move, { userId: caller.userId }, body);
-    return readOrder(tx, params.id, caller.userId);
-  });
-}
+const making = partyMoves(moveOrder, readOrder);
 
 /** Comes after the commit, because it may call the provider. */
 async function placedOrders(...checkout: Parameters<typeof paymentPageOf>): Promise<PlacedOrders> {
@@ -70,7 +62,7 @@ export const orderHandlers: Handlers<typeof orderRoutes> = {
     if (isUnpaid) {
       requireOffered(context, method);
       await countAttempt(context, paymentsPerBuyer, caller.userId);
-      await reviewLastAttempt(context, order.checkoutId, method).catch(providerIsDown(context));
+      await reviewLastAttempt(context, order, method).catch(providerIsDown(context));
     }
     await commit(async (tx) => {
       if (!isUnpaid) throw conflict(text('errors.statusChanged'));
@@ -101,9 +93,9 @@ export const orderHandlers: Handlers<typeof orderRoutes> = {
     };
   },
 
-  shipOrder: (request) => makeMove(request, 'ship'),
-  deliverOrder: (request) => makeMove(request, 'deliver'),
-  cancelOrder: (request) => makeMove(request, 'cancel'),
+  shipOrder: making('ship'),
+  deliverOrder: making('deliver'),
+  cancelOrder: making('cancel'),
 
   async receivePaymentWebhook({ body, headers }, context) {
     if (!context.payments) throw notFound();

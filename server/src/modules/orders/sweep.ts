@@ -1,30 +1,20 @@
 import { maxCartLines } from '@marketplace/contract/cart';
-import { and, eq, inArray, lte, notExists, sql } from 'drizzle-orm';
+import { and, eq, lte, notExists, sql } from 'drizzle-orm';
 import type { Context } from '../../core/context';
-import { system } from '../../core/flowEngine';
 import type { ScheduledJob } from '../../core/jobs';
 import { transact, type Transaction } from '../../core/transaction';
 import { cartLines } from '../../db/schema/catalogue';
-import { isLive, orderLines, orders, payments } from '../../db/schema/orders';
-import { lockProducts } from '../catalogue/stock';
-import { holdBuyer, orderEngine, type OrderRow } from './engine';
-import { livePayment, stopPayment, unpaidOrders } from './payments';
+import { isLive, orders, payments } from '../../db/schema/orders';
+import { holdBuyer } from './engine';
+import { livePayment, stopPayment } from './payments';
 import { workThrough } from './provider';
-
-type Checkout = Pick<OrderRow, 'checkoutId' | 'buyerId'>;
+import { endUnpaidOrders, isUnpaid, unpaidOrders, type Checkout } from './unpaid';
 
 /** The goods go back on the shelf, and back into the cart as far as it has room. */
 async function expireOrders(tx: Transaction, { checkoutId, buyerId }: Checkout): Promise<void> {
   await holdBuyer(tx, buyerId);
-  const orderIds = (await unpaidOrders(tx, checkoutId)).map(({ id }) => id);
-  if (orderIds.length === 0) return;
-  const lines = await tx.db.select().from(orderLines).where(inArray(orderLines.orderId, orderIds));
-  // All at once, since locking order by order could cross another buyer's checkout.
-  await lockProducts(
-    tx,
-    lines.map(({ productId }) => productId),
-  );
-  for (const id of orderIds) await orderEngine.move(tx, id, 'expire', system, {});
+  const lines = await endUnpaidOrders(tx, await unpaidOrders(tx, checkoutId), 'expire');
+  if (lines.length === 0) return;
 
   const room = maxCartLines - (await tx.db.$count(cartLines, eq(cartLines.userId, buyerId)));
   if (room <= 0) return;
@@ -55,15 +45,14 @@ export const sweepUnpaidOrders: ScheduledJob = {
   cron: '* * * * *',
   async run(context) {
     const { db } = context;
-    const unpaid = eq(orders.status, 'pending_payment');
     const waitingOrders = db
       .select({ id: orders.id })
       .from(orders)
-      .where(and(eq(orders.checkoutId, payments.checkoutId), unpaid));
+      .where(and(eq(orders.checkoutId, payments.checkoutId), isUnpaid));
     const checkouts = await db
       .select({ checkoutId: orders.checkoutId, buyerId: orders.buyerId })
       .from(orders)
-      .where(and(unpaid, lte(orders.payBy, sql`now()`)))
+      .where(and(isUnpaid, lte(orders.payBy, sql`now()`)))
       .union(
         db
           .select({ checkoutId: payments.checkoutId, buyerId: payments.buyerId })
