@@ -20,6 +20,9 @@ export function signWebhook(body: Buffer | string, key: string): string {
   return createHmac('sha512', key).update(body).digest('hex');
 }
 
+/** `HE_02` also stands for a missing profile or connector, which says nothing of the payment. */
+export const noSuchPayment = 'Payment does not exist in our records';
+
 const timeoutMs = 10_000;
 const shortestSessionSeconds = 60;
 
@@ -107,10 +110,11 @@ export function hyperswitch(access: HyperswitchAccess): PaymentProvider {
   }
 
   const retrieve: PaymentProvider['retrieve'] = (ref) =>
-    call(`/payments/${ref}?force_sync=true`).then(
-      paymentStateOf,
-      ifRefused(errorCodes.notFound, () => ({ status: 'failed' })),
-    );
+    call(`/payments/${ref}?force_sync=true`).then(paymentStateOf, (error: unknown) => {
+      if (error instanceof Refused && error.message.includes(noSuchPayment))
+        return { status: 'failed' };
+      throw error;
+    });
 
   return {
     methods: providerMethods.filter((method) => methodTypes[method].length > 0),
@@ -142,10 +146,14 @@ export function hyperswitch(access: HyperswitchAccess): PaymentProvider {
     // It is looked up first: a repeat could be refused as more than is left to refund.
     refund({ ref, paymentRef, amountCents }) {
       const lookUp = (): Promise<unknown> => call(`/refunds/${ref}?force_sync=true`);
+      const request = {
+        refund_id: ref,
+        payment_id: paymentRef,
+        amount: amountCents,
+        refund_type: 'instant',
+      };
       const start = (): Promise<unknown> =>
-        call('/refunds', { refund_id: ref, payment_id: paymentRef, amount: amountCents }).catch(
-          ifRefused(errorCodes.duplicate, lookUp),
-        );
+        call('/refunds', request).catch(ifRefused(errorCodes.duplicate, lookUp));
       return lookUp().catch(ifRefused(errorCodes.notFound, start)).then(refundStateOf);
     },
 
