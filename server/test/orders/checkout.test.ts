@@ -41,11 +41,12 @@ describe('addresses', () => {
     const order = await buyer.call('readOrder', { params: { id: orders[0]!.id } });
     expect(order.addressSnapshot).toMatchObject(someAddress);
 
-    for (let n = 0; n < addressesPerAccount; n++)
-      await buyer.call('addAddress', { body: someAddress });
-    expect((await buyer.attempt('addAddress', { body: someAddress })).code).toBe(
-      'addresses.tooMany',
+    const attempts = await Promise.all(
+      Array.from({ length: addressesPerAccount + 5 }, () =>
+        buyer.attempt('addAddress', { body: someAddress }),
+      ),
     );
+    expect(attempts.flatMap(({ code }) => code ?? [])).toEqual(Array(5).fill('addresses.tooMany'));
   });
 });
 
@@ -64,7 +65,9 @@ test('one card payment pays for one order per store', async () => {
   expect((await buyer.call('readCart')).groups).toEqual([]);
 
   const back = await onPaymentPage(paymentUrl, 'pay');
-  expect(back.headers.get('location')).toBe(`${shop.url}/orders/${orders[0]!.id}`);
+  expect(back.headers.get('location')).toBe(
+    `${shop.url}/orders/${orders[0]!.id}?payment_id=${refOf(paymentUrl)}&status=succeeded`,
+  );
   expect(await statusesOf(buyer, orders)).toEqual(['paid', 'paid']);
   await shop.expectProviderToKeep(refOf(paymentUrl), 5188);
   const seen = await shop.owners[0].call('readOrder', { params: { id: orders[0]!.id } });

@@ -14,6 +14,7 @@ import { conflict, found, invalid } from '../../core/refusal';
 import type { Transaction } from '../../core/transaction';
 import { addresses } from '../../db/schema/addresses';
 import { given, onlyRow, prepared } from '../../db/statements';
+import { holdAccount } from './users';
 
 const ownAddress = and(eq(addresses.id, given('id')), eq(addresses.userId, given('userId')));
 const selectOwn = prepared((db) => db.select().from(addresses).where(ownAddress));
@@ -31,10 +32,13 @@ export async function copyOfAddress(
 }
 
 export async function addAddress(
-  { db }: Transaction,
+  tx: Transaction,
   userId: string,
   details: NewAddress,
 ): Promise<Address> {
+  const { db } = tx;
+  // Otherwise requests that arrive together would all find room.
+  await holdAccount(tx, userId);
   if ((await db.$count(addresses, eq(addresses.userId, userId))) >= addressesPerAccount) {
     throw conflict(text('addresses.tooMany', { max: addressesPerAccount }));
   }
