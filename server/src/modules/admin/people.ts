@@ -11,6 +11,7 @@ import { conflict, found } from '../../core/refusal';
 import type { Transaction } from '../../core/transaction';
 import { users } from '../../db/schema/accounts';
 import { stores } from '../../db/schema/stores';
+import { holdAccount } from '../accounts/users';
 import { postToWallets } from '../wallet/ledger';
 import { contactColumns, recordAction } from './actions';
 
@@ -53,8 +54,8 @@ export async function adjustWallet(
   userId: string,
   { amountCents, note }: z.infer<typeof adjustmentForm>,
 ): Promise<string> {
-  const [row] = await tx.db.select().from(users).where(eq(users.id, userId)).for('no key update');
-  if (found(row).deletionRequestedAt) throw conflict(text('admin.accountDeleted'));
+  await readPerson(tx, userId);
+  await holdAccount(tx, userId, () => conflict(text('admin.accountDeleted')));
 
   const refId = await recordAction(tx, admin, { kind: 'adjust_wallet', userId, amountCents, note });
   await postToWallets(tx, [{ userId, amountCents, reason: 'adjustment', refId, note }]);

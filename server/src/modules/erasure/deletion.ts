@@ -71,21 +71,23 @@ export async function previewDeletion(context: Context, person: Party): Promise<
 async function closeOpenDeals(tx: Transaction, person: Party): Promise<void> {
   const { db } = tx;
   const lock = 'no key update';
-  for (const offer of await db
+  const offersToClose = await db
     .select()
     .from(offers)
     .where(openOffers(person))
     .orderBy(offers.id)
-    .for(lock)) {
+    .for(lock);
+  for (const offer of offersToClose) {
     const withdraws = offer.status === 'submitted' && offer.senderId === person.userId;
     await offerEngine.move(tx, offer.id, withdraws ? 'withdraw' : 'decline', system, {});
   }
-  for (const repair of await db
+  const repairsToClose = await db
     .select()
     .from(repairs)
     .where(openRepairs(person))
     .orderBy(repairs.id)
-    .for(lock)) {
+    .for(lock);
+  for (const repair of repairsToClose) {
     const declines = repair.status === 'submitted' && repair.storeId === person.storeId;
     await repairEngine.move(tx, repair.id, declines ? 'decline' : 'cancel', system, {});
   }

@@ -1,12 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { pickupDateProblem, type NewRepair } from '@marketplace/contract/repairs';
 import { invalid } from '../../core/refusal';
 import type { Transaction } from '../../core/transaction';
 import { repairs } from '../../db/schema/repairs';
 import { copyOfAddress } from '../accounts/addresses';
-import { requireCategory } from '../categories/categories';
-import { attachPhotos } from '../media/links';
-import { requireRecipientStore } from '../stores/stores';
+import { prepareSubmission } from '../submissions/submissions';
 import { repairEngine } from './engine';
 import { dayIn } from './localDay';
 
@@ -35,18 +32,9 @@ export async function requestRepair(
   requesterId: string,
   request: NewRepair,
 ): Promise<string> {
-  const id = randomUUID();
-  const { imageKeys, ...details } = request;
-  await requireCategory(tx, details.categoryId, 'repair');
   const pickup = await pickupOf(tx, requesterId, request);
-  const { ownerId } = await requireRecipientStore(tx, details.storeId, 'repairs', requesterId);
-  const photos = await attachPhotos(tx, {
-    keys: imageKeys,
-    ownerId: requesterId,
-    recordId: id,
-    viewers: [requesterId, ownerId],
-  });
-  await tx.db.insert(repairs).values({ ...details, ...pickup, id, requesterId, photos });
+  const { id, photos } = await prepareSubmission(tx, 'repair', requesterId, request);
+  await tx.db.insert(repairs).values({ ...request, ...pickup, id, requesterId, photos });
   await repairEngine.open(tx, id, 'submit', { userId: requesterId }, {});
   return id;
 }

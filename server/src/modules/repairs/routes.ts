@@ -1,20 +1,14 @@
-import type { RepairMove } from '@marketplace/contract/repairFlow';
 import type { repairRoutes } from '@marketplace/contract/repairs';
 import { countAttempt, type Allowance } from '../../core/attempts';
-import type { Handler, Handlers } from '../../core/handlers';
+import type { Handlers } from '../../core/handlers';
+import { partyMoves } from '../../core/partyMoves';
 import { repairEngine } from './engine';
 import { listRepairs, readRepair } from './queries';
 import { requestRepair } from './request';
 
 const repairsPerRequester: Allowance = { name: 'repair', max: 500, perMinutes: 60 };
 
-function making(move: RepairMove): Handler<typeof repairRoutes.acceptRepair> {
-  return ({ caller: { userId }, params, body, commit }) =>
-    commit(async (tx) => {
-      await repairEngine.move(tx, params.id, move, { userId }, body);
-      return readRepair(tx, params.id, userId);
-    });
-}
+const making = partyMoves(repairEngine.move, readRepair);
 
 export const repairHandlers: Handlers<typeof repairRoutes> = {
   requestRepair: ({ caller: { userId }, body, commit }) =>
