@@ -63,3 +63,34 @@ export function routeUrl(route: Route, input: { params?: unknown; query?: unknow
     .join('&');
   return apiPrefix + path + (search && `?${search}`);
 }
+
+export interface Sender {
+  token?: string | null;
+  language?: string;
+  idempotencyKey?: string;
+}
+
+export interface RouteRequest {
+  /** From the origin on. */
+  url: string;
+  method: Route['method'];
+  headers: Record<string, string>;
+  body: string | undefined;
+}
+
+/** What every client sends for a call. How it travels, and what a failure does, is each one's own. */
+export function routeRequest(route: Route, input: object, sender: Sender): RouteRequest {
+  const { body } = input as { body?: unknown };
+  const { token, language, idempotencyKey } = sender;
+  return {
+    url: routeUrl(route, input),
+    method: route.method,
+    headers: {
+      ...(token && { authorization: `Bearer ${token}` }),
+      ...(language && { 'accept-language': language }),
+      ...(route.idempotent && idempotencyKey && { [idempotencyHeader]: idempotencyKey }),
+      ...(body !== undefined && { 'content-type': 'application/json' }),
+    },
+    body: JSON.stringify(body),
+  };
+}

@@ -166,7 +166,7 @@ describe.runIf(process.env.SAMPLE_PHOTOS)('real photos', () => {
 
   test.each([
     ...[0, 1, 5, 6, 8].map((tag) => [`Landscape_${tag}.jpg`, 1600, 1067] as const),
-    ['Portrait_6.jpg', 1067, 1600],
+    ['Portrait_6.jpg', 1067, 1600] as const,
   ])('%s is %i × %i', async (name, width, height) => {
     expect((await roundTrip(await sample(name))).facts).toMatchObject({ width, height });
   });

@@ -1,4 +1,4 @@
-import { routeUrl, type Route } from '@marketplace/contract/route';
+import { routeRequest, type Route } from '@marketplace/contract/route';
 import { routes } from '@marketplace/contract/routes';
 import { z } from 'zod';
 import type { World } from './world';
@@ -70,16 +70,12 @@ export function soundRequest(route: Route, world: World): Request {
 }
 
 export async function send(world: World, route: Route, request: Request, token?: string) {
-  const { body } = request;
-  const response = await fetch(world.server.url + routeUrl(route, request), {
-    method: route.method,
+  const { url, method, headers, body } = routeRequest(route, request, { token });
+  const response = await fetch(world.server.url + url, {
+    method,
     redirect: 'manual',
-    headers: {
-      ...(body !== undefined && { 'content-type': 'application/json' }),
-      ...(token && { authorization: `Bearer ${token}` }),
-      ...request.headers,
-    },
-    body: Buffer.isBuffer(body) ? body : JSON.stringify(body),
+    headers: { ...headers, ...request.headers },
+    body: Buffer.isBuffer(request.body) ? request.body : body,
   });
   return { status: response.status, text: await response.text() };
 }
