@@ -9,11 +9,11 @@ import typescript from 'typescript-eslint';
 const layers = {
   'server/src': [['db'], ['services'], ['core'], ['modules'], ['http'], ['demo'], ['cli']],
   'server/src/modules': [
-    ['accounts'],
+    ['accounts', 'categories'],
     ['media', 'notifications', 'wallet'],
     ['stores'],
     ['chat'],
-    ['catalogue'],
+    ['catalogue', 'submissions'],
     ['offers', 'repairs', 'orders'],
     ['support', 'erasure', 'admin'],
   ],

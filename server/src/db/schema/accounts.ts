@@ -2,8 +2,8 @@ import { authProviders } from '@marketplace/contract/accounts';
 import { clientKinds } from '@marketplace/contract/clients';
 import { languages } from '@marketplace/contract/languages';
 import { sql } from 'drizzle-orm';
-import { bigint, boolean, check, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { centsColumn, moment, momentOfInsert, primaryId } from '../columns';
+import { bigint, boolean, check, index, pgTable, text } from 'drizzle-orm/pg-core';
+import { centsColumn, foreignId, moment, momentOfInsert, primaryId } from '../columns';
 
 export const users = pgTable(
   'users',
@@ -35,9 +35,7 @@ export const sessions = pgTable(
   'sessions',
   {
     id: primaryId(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: foreignId(users.id),
     tokenHash: text().notNull().unique(),
     createdAt: momentOfInsert(),
     expiresAt: moment().notNull(),
@@ -49,9 +47,7 @@ export const resetLinks = pgTable(
   'reset_links',
   {
     tokenHash: text().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: foreignId(users.id),
     expiresAt: moment().notNull(),
   },
   (link) => [index().on(link.userId)],

@@ -1,15 +1,13 @@
 import { countries } from '@marketplace/contract/countries';
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { momentOfInsert, primaryId } from '../columns';
+import { index, pgTable, text } from 'drizzle-orm/pg-core';
+import { foreignId, momentOfInsert, primaryId } from '../columns';
 import { users } from './accounts';
 
 export const addresses = pgTable(
   'addresses',
   {
     id: primaryId(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: foreignId(users.id),
     name: text().notNull(),
     line1: text().notNull(),
     line2: text(),

@@ -1,6 +1,6 @@
 import { adminActionKinds, type Update } from '@marketplace/contract/admin';
 import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { centsColumn, momentOfInsert, primaryId } from '../columns';
+import { centsColumn, foreignId, momentOfInsert, primaryId } from '../columns';
 import { users } from './accounts';
 
 export const adminActions = pgTable(
@@ -8,9 +8,7 @@ export const adminActions = pgTable(
   {
     id: primaryId(),
     kind: text({ enum: adminActionKinds }).notNull(),
-    adminId: uuid()
-      .notNull()
-      .references(() => users.id),
+    adminId: foreignId(users.id),
     /** The person concerned. The note is the only column that can hold their details. */
     userId: uuid().references(() => users.id),
     recordId: uuid(),

@@ -15,7 +15,7 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { centsColumn, momentOfInsert, primaryId } from '../columns';
+import { centsColumn, foreignId, momentOfInsert, primaryId } from '../columns';
 import { users } from './accounts';
 import { categories } from './categories';
 import { stores } from './stores';
@@ -30,9 +30,7 @@ export const products = pgTable(
     /** Copies of the store's own, so that a list reads one index. The foreign key keeps them true. */
     storeStatus: text({ enum: storeStatuses }).notNull(),
     storeCountry: text({ enum: countries }).notNull(),
-    categoryId: uuid()
-      .notNull()
-      .references(() => categories.id),
+    categoryId: foreignId(categories.id),
     priceCents: centsColumn().notNull(),
     stock: integer().notNull(),
     active: boolean().notNull().default(true),
@@ -80,12 +78,8 @@ export const products = pgTable(
 export const wishlistItems = pgTable(
   'wishlist_items',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
-    productId: uuid()
-      .notNull()
-      .references(() => products.id),
+    userId: foreignId(users.id),
+    productId: foreignId(products.id),
     addedAt: momentOfInsert(),
   },
   (item) => [
@@ -97,12 +91,8 @@ export const wishlistItems = pgTable(
 export const cartLines = pgTable(
   'cart_lines',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
-    productId: uuid()
-      .notNull()
-      .references(() => products.id),
+    userId: foreignId(users.id),
+    productId: foreignId(products.id),
     quantity: integer().notNull(),
     addedAt: momentOfInsert(),
   },

@@ -2,7 +2,7 @@ import { chatParties, contextTypes } from '@marketplace/contract/chat';
 import type { Photo } from '@marketplace/contract/media';
 import { sql } from 'drizzle-orm';
 import { index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
-import { moment, momentOfInsert, primaryId } from '../columns';
+import { foreignId, moment, momentOfInsert, primaryId } from '../columns';
 import { users } from './accounts';
 import { stores } from './stores';
 
@@ -10,12 +10,8 @@ export const conversations = pgTable(
   'conversations',
   {
     id: primaryId(),
-    buyerId: uuid()
-      .notNull()
-      .references(() => users.id),
-    storeId: uuid()
-      .notNull()
-      .references(() => stores.id),
+    buyerId: foreignId(users.id),
+    storeId: foreignId(stores.id),
     contextType: text({ enum: contextTypes }).notNull(),
     contextId: uuid(),
     subject: text().notNull(),
@@ -44,9 +40,7 @@ export const messages = pgTable(
   'messages',
   {
     id: primaryId(),
-    conversationId: uuid()
-      .notNull()
-      .references(() => conversations.id),
+    conversationId: foreignId(conversations.id),
     sequence: integer().notNull(),
     by: text({ enum: chatParties }).notNull(),
     text: text().notNull(),

@@ -1,15 +1,13 @@
 import { sql } from 'drizzle-orm';
 import { index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
-import { momentOfInsert, primaryId } from '../columns';
+import { foreignId, momentOfInsert, primaryId } from '../columns';
 import { users } from './accounts';
 
 export const photos = pgTable(
   'photos',
   {
     key: primaryId(),
-    ownerId: uuid()
-      .notNull()
-      .references(() => users.id),
+    ownerId: foreignId(users.id),
     width: integer().notNull(),
     height: integer().notNull(),
     blurhash: text().notNull(),

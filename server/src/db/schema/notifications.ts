@@ -12,16 +12,14 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { momentOfInsert, primaryId } from '../columns';
+import { foreignId, momentOfInsert, primaryId } from '../columns';
 import { sessions, users } from './accounts';
 
 export const notifications = pgTable(
   'notifications',
   {
     id: primaryId(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: foreignId(users.id),
     type: text({ enum: notificationTypes }).notNull(),
     refKind: text({ enum: recordKinds }).notNull(),
     refId: uuid().notNull(),
@@ -58,9 +56,7 @@ export const pushDevices = pgTable(
 export const mutedPushes = pgTable(
   'muted_pushes',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: foreignId(users.id),
     type: text({ enum: notificationTypes }).notNull(),
   },
   (muted) => [primaryKey({ columns: [muted.userId, muted.type] })],

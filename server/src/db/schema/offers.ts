@@ -1,4 +1,3 @@
-import type { Photo } from '@marketplace/contract/media';
 import {
   offerRoles,
   offerStages,
@@ -7,40 +6,26 @@ import {
 } from '@marketplace/contract/offerFlow';
 import { conditions } from '@marketplace/contract/offers';
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { centsColumn, moment, momentOfInsert, primaryId } from '../columns';
+import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { centsColumn, foreignId, moment, momentOfInsert } from '../columns';
 import { users } from './accounts';
-import { categories } from './categories';
-import { stores } from './stores';
+import { submissionColumns } from './submissions';
 
 export const offers = pgTable(
   'offers',
   {
-    id: primaryId(),
-    senderId: uuid()
-      .notNull()
-      .references(() => users.id),
-    storeId: uuid()
-      .notNull()
-      .references(() => stores.id),
-    categoryId: uuid()
-      .notNull()
-      .references(() => categories.id),
+    ...submissionColumns(),
+    senderId: foreignId(users.id),
     title: text().notNull(),
     description: text().notNull(),
     condition: text({ enum: conditions }).notNull(),
     askingPriceCents: centsColumn().notNull(),
     counterPriceCents: centsColumn(),
-    photos: jsonb().$type<Photo[]>().notNull(),
     status: text({ enum: offerStatuses }).notNull().default('submitted'),
     /** Follows from the status and the settlement; stored so that the inbox reads one index. */
     stage: text({ enum: offerStages }).notNull().default('needs_reply'),
-    storeNote: text(),
     walletAllowed: boolean().notNull().default(false),
     answeredAt: moment(),
-    version: integer().notNull().default(0),
-    createdAt: momentOfInsert(),
-    updatedAt: momentOfInsert(),
   },
   (offer) => [
     index().on(offer.senderId, offer.updatedAt, offer.id),

@@ -15,7 +15,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { centsColumn, moment, momentOfInsert, primaryId } from '../columns';
+import { centsColumn, foreignId, moment, momentOfInsert, primaryId } from '../columns';
 import { users } from './accounts';
 import { products } from './catalogue';
 import { stores } from './stores';
@@ -32,12 +32,8 @@ export const orders = pgTable(
       .default(sql`nextval('order_numbers')::text`),
     /** Shared by the orders that were placed, and are paid for, together. */
     checkoutId: uuid().notNull(),
-    buyerId: uuid()
-      .notNull()
-      .references(() => users.id),
-    storeId: uuid()
-      .notNull()
-      .references(() => stores.id),
+    buyerId: foreignId(users.id),
+    storeId: foreignId(stores.id),
     status: text({ enum: orderStatuses }).notNull().default('pending_payment'),
     refundPending: boolean().notNull().default(false),
     subtotalCents: centsColumn().notNull(),
@@ -68,13 +64,9 @@ export const orders = pgTable(
 export const orderLines = pgTable(
   'order_lines',
   {
-    orderId: uuid()
-      .notNull()
-      .references(() => orders.id),
+    orderId: foreignId(orders.id),
     position: integer().notNull(),
-    productId: uuid()
-      .notNull()
-      .references(() => products.id),
+    productId: foreignId(products.id),
     titleSnapshot: text().notNull(),
     unitPriceCents: centsColumn().notNull(),
     quantity: integer().notNull(),
@@ -88,9 +80,7 @@ export const payments = pgTable(
   {
     ref: text().primaryKey(),
     checkoutId: uuid().notNull(),
-    buyerId: uuid()
-      .notNull()
-      .references(() => users.id),
+    buyerId: foreignId(users.id),
     method: text({ enum: providerMethods }).notNull(),
     amountCents: centsColumn().notNull(),
     status: text({ enum: ['open', 'processing', 'failed', 'succeeded'] })
@@ -125,9 +115,7 @@ export const refunds = pgTable(
     orderId: uuid()
       .unique()
       .references(() => orders.id),
-    buyerId: uuid()
-      .notNull()
-      .references(() => users.id),
+    buyerId: foreignId(users.id),
     amountCents: centsColumn().notNull(),
     failures: integer().notNull().default(0),
     lastError: text(),

@@ -1,5 +1,4 @@
 import type { AddressSnapshot } from '@marketplace/contract/addresses';
-import type { Photo } from '@marketplace/contract/media';
 import { openRepairStatuses, repairStatuses } from '@marketplace/contract/repairFlow';
 import { serviceTypes } from '@marketplace/contract/repairs';
 import { inArray, type SQL } from 'drizzle-orm';
@@ -13,10 +12,9 @@ import {
   uuid,
   type PgColumn,
 } from 'drizzle-orm/pg-core';
-import { centsColumn, momentOfInsert, primaryId } from '../columns';
+import { centsColumn, foreignId } from '../columns';
 import { users } from './accounts';
-import { categories } from './categories';
-import { stores } from './stores';
+import { submissionColumns } from './submissions';
 
 /** With its values written out, so that the partial index answers the queries that use it. */
 export function isOpenRepair(status: PgColumn): SQL {
@@ -26,20 +24,11 @@ export function isOpenRepair(status: PgColumn): SQL {
 export const repairs = pgTable(
   'repairs',
   {
-    id: primaryId(),
-    requesterId: uuid()
-      .notNull()
-      .references(() => users.id),
-    storeId: uuid()
-      .notNull()
-      .references(() => stores.id),
-    categoryId: uuid()
-      .notNull()
-      .references(() => categories.id),
+    ...submissionColumns(),
+    requesterId: foreignId(users.id),
     brand: text().notNull(),
     model: text().notNull(),
     issue: text().notNull(),
-    photos: jsonb().$type<Photo[]>().notNull(),
     serviceType: text({ enum: serviceTypes }).notNull(),
     /** No foreign key: the address may be edited or deleted, and the copy is what counts. */
     pickupAddressId: uuid(),
@@ -48,10 +37,6 @@ export const repairs = pgTable(
     quoteCents: centsColumn(),
     quoteEtaDays: integer(),
     status: text({ enum: repairStatuses }).notNull().default('submitted'),
-    storeNote: text(),
-    version: integer().notNull().default(0),
-    createdAt: momentOfInsert(),
-    updatedAt: momentOfInsert(),
   },
   (repair) => [
     index().on(repair.requesterId, repair.updatedAt, repair.id),

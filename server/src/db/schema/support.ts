@@ -1,15 +1,13 @@
 import { ticketStatuses, ticketWriters } from '@marketplace/contract/support';
 import { bigint, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { momentOfInsert, primaryId } from '../columns';
+import { foreignId, momentOfInsert, primaryId } from '../columns';
 import { users } from './accounts';
 
 export const tickets = pgTable(
   'tickets',
   {
     id: primaryId(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: foreignId(users.id),
     subject: text().notNull(),
     body: text().notNull(),
     status: text({ enum: ticketStatuses }).notNull().default('open'),

@@ -1,15 +1,13 @@
 import { walletReasons } from '@marketplace/contract/wallet';
 import { index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
-import { centsColumn, momentOfInsert, primaryId } from '../columns';
+import { centsColumn, foreignId, momentOfInsert, primaryId } from '../columns';
 import { users } from './accounts';
 
 export const walletTransactions = pgTable(
   'wallet_transactions',
   {
     id: primaryId(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: foreignId(users.id),
     amountCents: centsColumn().notNull(),
     reason: text({ enum: walletReasons }).notNull(),
     refId: uuid().notNull(),
