@@ -1,10 +1,10 @@
 import { errorBody } from '@marketplace/contract/errors';
 import {
-  idempotencyHeader,
-  routeUrl,
+  routeRequest,
   type Route,
   type RouteInput,
   type RouteOutput,
+  type Sender,
 } from '@marketplace/contract/route';
 import { currentToken, setToken } from './session';
 
@@ -20,31 +20,17 @@ export class Refused extends Error {
   }
 }
 
-interface Sending {
-  idempotencyKey?: string;
-  token?: string | null;
-}
-
 export async function call<R extends Route>(
   route: R,
   input: RouteInput<R>,
-  { idempotencyKey, token = currentToken() }: Sending = {},
+  { idempotencyKey, token = currentToken() }: Omit<Sender, 'language'> = {},
 ): Promise<RouteOutput<R>> {
-  const { body, ...address } = input as { body?: unknown; params?: unknown; query?: unknown };
+  const { url, ...request } = routeRequest(route, input, { token, language: 'en', idempotencyKey });
   const noAnswer = (): never => {
     throw new Error('The server didn’t answer. Check the connection, then try again.');
   };
-  const response = await fetch(routeUrl(route, address), {
-    method: route.method,
-    headers: {
-      'accept-language': 'en',
-      'content-type': 'application/json',
-      ...(token && { authorization: `Bearer ${token}` }),
-      ...(idempotencyKey && { [idempotencyHeader]: idempotencyKey }),
-    },
-    body: JSON.stringify(body),
-    signal: AbortSignal.timeout(timeoutMs),
-  }).catch(noAnswer);
+  const signal = AbortSignal.timeout(timeoutMs);
+  const response = await fetch(url, { ...request, signal }).catch(noAnswer);
   const answer: unknown = await response.json().catch(noAnswer);
   if (response.ok) return answer as RouteOutput<R>;
 

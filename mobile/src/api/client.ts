@@ -1,16 +1,16 @@
 import { errorBody } from '@marketplace/contract/errors';
 import {
-  idempotencyHeader,
-  routeUrl,
+  routeRequest,
   type Route,
   type RouteInput,
   type RouteOutput,
+  type RouteRequest,
 } from '@marketplace/contract/route';
 import { ApiError } from '../lib/apiError';
 import { currentLocale } from '../lib/i18n';
 import { online, recheckOnline } from '../lib/online';
 import { serverOrigin } from '../lib/server';
-import { authorization, endSession, session } from '../lib/session';
+import { endSession, session } from '../lib/session';
 
 const timeoutMs = 20_000;
 
@@ -21,13 +21,7 @@ export type CallInput<R extends Route> = RouteInput<R> & {
   endsSession?: boolean;
 };
 
-export interface Outgoing {
-  url: string;
-  method: Route['method'];
-  headers: Record<string, string>;
-  body: unknown;
-  signal: AbortSignal | undefined;
-}
+export type Outgoing = RouteRequest & { signal: AbortSignal | undefined };
 
 /** Carries a request and rejects if no answer comes. An upload brings its own, to report progress. */
 export type Transport = (request: Outgoing) => Promise<{ status: number; text: string }>;
@@ -42,8 +36,8 @@ async function sendJson(
   try {
     const response = await fetch(url, {
       method,
-      headers: body === undefined ? headers : { ...headers, 'content-type': 'application/json' },
-      body: JSON.stringify(body),
+      headers,
+      body,
       signal: giveUp.signal,
     });
     return { status: response.status, text: await read(response) };
@@ -60,21 +54,12 @@ export async function call<R extends Route>(
 ): Promise<RouteOutput<R>> {
   if (route.method !== 'GET' && !online.get()) throw ApiError.of('app.needsConnection');
 
-  const { idempotencyKey, signal, endsSession, body, ...address } = input as CallInput<Route> & {
-    body?: unknown;
-  };
+  const { idempotencyKey, signal, endsSession } = input;
   const caller = session.get();
-  const { status, text } = await transport({
-    url: serverOrigin + routeUrl(route, address),
-    method: route.method,
-    headers: {
-      'accept-language': currentLocale().language,
-      ...authorization(),
-      ...(route.idempotent && idempotencyKey && { [idempotencyHeader]: idempotencyKey }),
-    },
-    body,
-    signal,
-  }).catch(() => {
+  const sender = { token: caller?.token, language: currentLocale().language, idempotencyKey };
+  const request = routeRequest(route, input, sender);
+  const url = serverOrigin + request.url;
+  const { status, text } = await transport({ ...request, url, signal }).catch(() => {
     if (!signal?.aborted) recheckOnline();
     throw ApiError.of('app.noAnswer');
   });
