@@ -44,7 +44,7 @@ export function Refunds(): ReactNode {
           'Last answer': ({ lastError, failures }) => (
             <>
               {lastError}
-              <small>Failed {failures} times</small>
+              <small>{failures === 1 ? 'Failed once' : `Failed ${failures} times`}</small>
             </>
           ),
           Actions: ({ id }) => (

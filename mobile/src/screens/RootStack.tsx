@@ -23,11 +23,16 @@ export const RootStack = createNativeStackNavigator({
   UNSTABLE_routeNamesChangeBehavior: 'lastUnhandled',
   layout: ({ children }) => <SheetHost>{children}</SheetHost>,
   screenOptions: {
-    header: ({ options, back, navigation }) => (
-      <TopBar options={options} onBack={back && navigation.goBack}>
-        {options.headerRight?.({ canGoBack: Boolean(back) })}
-      </TopBar>
-    ),
+    header: ({ options, back, navigation, route }) => {
+      // Nothing lies under a screen that a link opened while signed out.
+      const toSignIn =
+        route.name === 'SignIn' ? undefined : (): void => navigation.replace('SignIn');
+      return (
+        <TopBar options={options} onBack={back ? navigation.goBack : toSignIn}>
+          {options.headerRight?.({ canGoBack: Boolean(back) })}
+        </TopBar>
+      );
+    },
   },
   groups: {
     SignedIn: {

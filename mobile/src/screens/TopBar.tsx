@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Heading } from '../components/ui/AppText';
 import { Logo } from '../components/ui/Avatar';
 import { IconButton } from '../components/ui/Button';
+import { useLargeText } from '../components/ui/largeText';
 import { Row } from '../components/ui/Stack';
 import { OfflineBanner } from '../components/ui/States';
 import { useLocale } from '../lib/i18n';
@@ -21,6 +22,7 @@ interface Props {
 export function TopBar({ options, onBack, children }: Props): ReactNode {
   const locale = useLocale();
   const { top } = useSafeAreaInsets();
+  const isLarge = useLargeText();
   return (
     <View role="banner" style={styles.bar(top)}>
       <Row gap="xs" style={styles.row}>
@@ -34,8 +36,8 @@ export function TopBar({ options, onBack, children }: Props): ReactNode {
         <Heading
           aria-level={1}
           size="heading"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.5}
+          numberOfLines={isLarge ? 2 : 1}
+          maxFontSizeMultiplier={1.3}
           style={styles.title}
         >
           {titleOf(options, locale)}

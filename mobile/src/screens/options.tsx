@@ -59,7 +59,8 @@ function TabCount({ useCount }: { useCount: () => number }): ReactNode {
   );
 }
 
-// A fifth of a phone's width, less the tab's padding, is too narrow for "Nachrichten".
+// A fifth of a phone's width, less the tab's padding, is too narrow for "Nachrichten", and
+// leaves it no room to grow.
 const intoTabPadding = { marginHorizontal: -5, maxWidth: 120 };
 
 function TabLabel({ label, focused }: { label: TextKey; focused: boolean }): ReactNode {
@@ -70,7 +71,7 @@ function TabLabel({ label, focused }: { label: TextKey; focused: boolean }): Rea
       bold={focused}
       color={focused ? 'text' : 'muted'}
       numberOfLines={1}
-      maxFontSizeMultiplier={1.2}
+      maxFontSizeMultiplier={1}
       style={intoTabPadding}
     >
       {t(label)}

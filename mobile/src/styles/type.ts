@@ -2,7 +2,7 @@
 export const usualRem = 16;
 
 /** Beyond this many points a single long word is wider than a phone, so headings grow less than text. */
-const largestText = 40;
+const largestText = 36;
 
 export function mostGrowthOf(fontSize: number): number {
   return largestText / fontSize;

@@ -10,7 +10,7 @@ export default {
   resetMail: {
     subject: 'Ihr Passwort für European Marketplace',
     withLink:
-      'Guten Tag,\n\nöffnen Sie diesen Link, um ein neues Passwort zu wählen:\n\n{{link}}\n\nEr gilt einmal und {{minutes}} Minuten lang. Falls Sie ihn nicht angefordert haben, ignorieren Sie diese E-Mail: Ihr Passwort bleibt unverändert.',
+      'Guten Tag,\n\nöffnen Sie diesen Link, um ein neues Passwort zu wählen:\n\n{{link}}\n\nEr ist {{minutes}} Minuten gültig und funktioniert nur einmal. Falls Sie ihn nicht angefordert haben, ignorieren Sie diese E-Mail: Ihr Passwort bleibt unverändert.',
     withoutPassword:
       'Guten Tag,\n\njemand wollte Ihr Passwort zurücksetzen, doch Ihr Konto hat keines: Sie melden sich über ein externes Konto an. Wählen Sie bei der Anmeldung „Weiter mit …“.\n\nFalls die Anfrage nicht von Ihnen kam, ignorieren Sie diese E-Mail.',
   },
@@ -28,18 +28,18 @@ export default {
   passwordChanged: 'Passwort geändert',
   forgot: {
     title: 'Passwort vergessen?',
-    hint: 'Wir senden Ihnen per E-Mail einen Link, mit dem Sie ein neues wählen.',
+    hint: 'Wir senden Ihnen per E-Mail einen Link, mit dem Sie ein neues Passwort festlegen.',
     send: 'Link senden',
-    sent: 'Sehen Sie in Ihr Postfach',
+    sent: 'Prüfen Sie Ihr Postfach',
     sentHint:
-      'Wenn es zu {{email}} ein Konto gibt, ist ein Link unterwegs. Er gilt {{minutes}} Minuten. Prüfen Sie auch den Spam-Ordner.',
+      'Wenn es zu {{email}} ein Konto gibt, ist ein Link unterwegs. Er gilt {{minutes}} Minuten. Sehen Sie auch im Spam-Ordner nach.',
     again: 'Nichts erhalten? Erneut versuchen',
   },
   reset: {
     title: 'Passwort zurücksetzen',
     save: 'Passwort speichern',
     footnote: 'Sie werden auf allen Geräten abgemeldet.',
-    doneHint: 'Melden Sie sich mit dem neuen an, hier oder in der App.',
+    doneHint: 'Melden Sie sich mit dem neuen Passwort an, hier oder in der App.',
     dead: 'Dieser Link gilt nicht mehr',
     askAgain: 'Neuen Link anfordern',
   },

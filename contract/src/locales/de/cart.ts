@@ -23,4 +23,5 @@ export default {
   shipping: 'Versand',
   free: 'Kostenlos',
   total: 'Gesamt',
+  lowerFirst: 'Verringern Sie zuerst die markierten Mengen.',
 } satisfies Texts['cart'];

@@ -23,7 +23,7 @@ export default {
   question: 'Ihr Konto löschen?',
   forGood: 'Das lässt sich nicht rückgängig machen.',
   confirm: 'Endgültig löschen',
-  done: 'Ihr Konto ist gelöscht.',
+  done: 'Ihr Konto wurde gelöscht.',
   balanceRose:
     'In Ihrem Wallet sind jetzt {{amount, euros}}. Bestätigen Sie erneut, wenn Sie darauf verzichten möchten.',
   standIn: {

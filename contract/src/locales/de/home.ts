@@ -3,9 +3,9 @@ import type { Texts } from '../../texts';
 export default {
   title: 'Start',
   everything: 'Alles',
-  featured: 'Im Schaufenster',
+  featured: 'Empfohlen',
   seeAll: 'Alle ansehen',
-  empty: 'Noch nichts im Verkauf',
+  empty: 'Noch keine Produkte',
   emptyHint: 'Produkte erscheinen hier, sobald Geschäfte sie einstellen.',
   sell: {
     title: 'Etwas verkaufen',

@@ -1,7 +1,7 @@
 import type { Texts } from '../../texts';
 
 export default {
-  stockRange: 'Geben Sie eine ganze Zahl von {{min}} bis {{max}} ein.',
+  stockRange: 'Geben Sie eine ganze Zahl von {{min}} bis {{max, number}} ein.',
   needsStore: 'Eröffnen Sie ein Geschäft, bevor Sie Produkte anlegen.',
   stockMoved:
     'Der Bestand hat sich inzwischen geändert und beträgt jetzt {{stock}}. Prüfen Sie Ihre Zahl und speichern Sie erneut.',
@@ -12,7 +12,7 @@ export default {
   hidden: 'Ausgeblendet',
   gone: 'Dieses Produkt wird nicht mehr angeboten',
   soldBy: 'Verkauft von',
-  messageStore: 'Geschäft anschreiben',
+  messageStore: 'Nachricht ans Geschäft',
   description: 'Beschreibung',
   add: 'Produkt anlegen',
   edit: 'Bearbeiten',

@@ -19,7 +19,7 @@ export default {
     'Der Support sieht Ihre Angebote und Chats nicht. Nennen Sie daher das Geschäft und was passiert ist.',
   send: 'Senden',
   reply: 'Ihre Antwort',
-  replySent: 'Ihre Antwort ist gesendet.',
+  replySent: 'Ihre Antwort wurde gesendet.',
   you: 'Sie',
   status: {
     open: 'Wartet auf Antwort',

@@ -6,7 +6,8 @@ export default {
   purpose: 'Zum Bezahlen in der App.',
   history: 'Verlauf',
   empty: 'Noch keine Buchungen',
-  emptyHint: 'Verkaufen Sie etwas an ein Geschäft und lassen Sie es in Ihr Wallet zahlen.',
+  emptyHint:
+    'Verkaufen Sie etwas an ein Geschäft und lassen Sie sich den Betrag in Ihr Wallet auszahlen.',
   offerPaid: 'Artikel angekauft',
   reason: {
     order_payment: 'Bestellung bezahlt',

@@ -21,4 +21,5 @@ export default {
   shipping: 'Shipping',
   free: 'Free',
   total: 'Total',
+  lowerFirst: 'Lower the marked quantities first.',
 };

@@ -1,5 +1,5 @@
 export default {
-  stockRange: 'Enter a whole number from {{min}} to {{max}}.',
+  stockRange: 'Enter a whole number from {{min}} to {{max, number}}.',
   needsStore: 'Open a store before you add products.',
   stockMoved:
     'The stock changed while you were editing and is now {{stock}}. Check your number, then save again.',

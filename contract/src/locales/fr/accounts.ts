@@ -27,7 +27,7 @@ export default {
   passwordChanged: 'Mot de passe modifié',
   forgot: {
     title: 'Mot de passe oublié ?',
-    hint: 'Nous vous envoyons par e-mail un lien pour en choisir un nouveau.',
+    hint: 'Vous recevrez par e-mail un lien pour choisir un nouveau mot de passe.',
     send: 'Envoyer le lien',
     sent: 'Consultez vos e-mails',
     sentHint:
@@ -38,7 +38,7 @@ export default {
     title: 'Nouveau mot de passe',
     save: 'Enregistrer le mot de passe',
     footnote: 'Tous vos appareils seront déconnectés.',
-    doneHint: 'Connectez-vous avec le nouveau, ici ou dans l’application.',
+    doneHint: 'Connectez-vous avec le nouveau mot de passe, ici ou dans l’application.',
     dead: 'Ce lien ne fonctionne plus',
     askAgain: 'Recevoir un nouveau lien',
   },

@@ -23,4 +23,5 @@ export default {
   shipping: 'Livraison',
   free: 'Gratuite',
   total: 'Total',
+  lowerFirst: 'Réduisez d’abord les quantités signalées.',
 } satisfies Texts['cart'];

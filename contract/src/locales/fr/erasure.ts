@@ -14,14 +14,14 @@ export default {
   losesBalance: 'Vous perdez les {{amount, euros}} de votre portefeuille.',
   keepBalance: 'Dépensez-les d’abord, ou demandez à l’assistance de vous les verser.',
   signsOut: 'Tous vos appareils sont déconnectés et vos points de fidélité sont perdus.',
-  closesDeals: 'Vos offres et demandes de réparation en cours sont closes.',
+  closesDeals: 'Vos offres et demandes de réparation en cours sont clôturées.',
   hidesStore: 'Votre boutique et ses produits disparaissent aussitôt.',
   erases:
     'Vos données, photos et messages sont effacés après {{days}} jours. Vos interlocuteurs gardent leurs commandes et les montants, sans votre nom.',
   question: 'Supprimer votre compte ?',
   forGood: 'Cette action est irréversible.',
   confirm: 'Supprimer définitivement',
-  done: 'Votre compte est supprimé.',
+  done: 'Votre compte a été supprimé.',
   balanceRose:
     'Votre portefeuille contient maintenant {{amount, euros}}. Confirmez à nouveau si vous voulez y renoncer.',
   standIn: {

@@ -19,7 +19,7 @@ export default {
     'L’assistance ne voit ni vos offres ni vos discussions : indiquez la boutique et ce qui s’est passé.',
   send: 'Envoyer',
   reply: 'Votre réponse',
-  replySent: 'Votre réponse est envoyée.',
+  replySent: 'Votre réponse a été envoyée.',
   you: 'Vous',
   status: {
     open: 'En attente de réponse',

@@ -20,12 +20,12 @@ export default {
   notFound: {
     title: 'Niet gevonden',
     hint: 'De link klopt niet of hoort bij een ander account.',
-    leave: 'Naar het begin',
+    leave: 'Naar de startpagina',
   },
   choose: 'Kiezen',
   leave: {
-    question: 'Weggaan zonder op te slaan?',
+    question: 'Verlaten zonder op te slaan?',
     warning: 'Je wijzigingen gaan verloren.',
-    confirm: 'Wijzigingen weggooien',
+    confirm: 'Wijzigingen negeren',
   },
 } satisfies Texts['app'];

@@ -23,4 +23,5 @@ export default {
   shipping: 'Verzending',
   free: 'Gratis',
   total: 'Totaal',
+  lowerFirst: 'Verlaag eerst de gemarkeerde aantallen.',
 } satisfies Texts['cart'];

@@ -16,7 +16,7 @@ export default {
   },
   push: {
     title: 'Pushmeldingen',
-    hint: 'Kies waarover je telefoon je waarschuwt. De lijst onder de bel toont altijd alles.',
+    hint: 'Kies waarvan je een melding op je telefoon krijgt. De lijst onder de bel toont altijd alles.',
     invite: 'Hoor het meteen als er antwoord is, ook als de app dicht is.',
     turnOn: 'Meldingen toestaan',
     denied:

@@ -4,9 +4,9 @@ export default {
   insufficient: 'Onvoldoende saldo',
   title: 'Wallet',
   purpose: 'Om in de app te besteden.',
-  history: 'Geschiedenis',
+  history: 'Transacties',
   empty: 'Nog niets bij- of afgeschreven',
-  emptyHint: 'Verkoop iets aan een winkel en laat het in je wallet betalen.',
+  emptyHint: 'Verkoop iets aan een winkel en laat je uitbetalen in je wallet.',
   offerPaid: 'Artikel ingekocht',
   reason: {
     order_payment: 'Bestelling betaald',

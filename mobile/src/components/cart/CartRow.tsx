@@ -9,6 +9,7 @@ import { showToast } from '../../lib/toasts';
 import { AppText, ErrorText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { IconButton } from '../ui/Button';
+import { useLargeText } from '../ui/largeText';
 import { Thumbnail } from '../ui/RemotePhoto';
 import { Row, Stack } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
@@ -19,6 +20,7 @@ export const CartRow = memo(function CartRow({ line }: { line: CartLine }): Reac
   const { t, euros } = useLocale();
   const navigation = useNavigation();
   const isOnline = useOnline();
+  const isLarge = useLargeText();
   // A toast, because a line that is being removed has no row to show it in.
   const change = useSetQuantity(({ message }) => showToast(message, 'failure'));
   const { productId, title, quantity, unavailable } = line;
@@ -29,12 +31,12 @@ export const CartRow = memo(function CartRow({ line }: { line: CartLine }): Reac
       <Row gap="xs">
         <Touchable
           role="link"
-          style={styles.product}
+          style={styles.product(isLarge)}
           onPress={() => navigation.navigate('Product', { id: productId })}
         >
           <Thumbnail isPublic photo={line.cover} />
-          <Stack fill gap="xs">
-            <AppText numberOfLines={2} color={unavailable ? 'muted' : 'text'}>
+          <Stack fill={!isLarge} gap="xs">
+            <AppText numberOfLines={isLarge ? 4 : 2} color={unavailable ? 'muted' : 'text'}>
               {title}
             </AppText>
             {unavailable ? (
@@ -80,5 +82,10 @@ export const CartRow = memo(function CartRow({ line }: { line: CartLine }): Reac
 });
 
 const styles = StyleSheet.create((theme) => ({
-  product: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: theme.space.md },
+  product: (stacked: boolean) => ({
+    flex: 1,
+    flexDirection: stacked ? 'column' : 'row',
+    alignItems: stacked ? 'stretch' : 'center',
+    gap: theme.space.md,
+  }),
 }));

@@ -30,7 +30,7 @@ export function BuyBar({ product }: { product: Product }): ReactNode {
     <>
       <CapNotice cappedAt={put.data} />
       <ErrorText centered>{put.error?.message}</ErrorText>
-      <Row>
+      <Row wrap>
         {!soldOut && (
           <Stepper
             title={product.title}
@@ -58,4 +58,4 @@ export function BuyBar({ product }: { product: Product }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ add: { flex: 1 } });
+const styles = StyleSheet.create({ add: { flexGrow: 1 } });

@@ -2,6 +2,7 @@ import type { Photo } from '@marketplace/contract/media';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { useTextScale } from '../../lib/textScale';
 import { Icon } from '../ui/Icon';
 import { RemotePhoto } from '../ui/RemotePhoto';
 
@@ -9,8 +10,10 @@ const tileWidth = 200;
 
 /** A product's square picture, or an icon if it has none. */
 export function Cover({ photo }: { photo: Photo | null }): ReactNode {
+  // Larger text makes fewer and wider tiles.
+  const shownWidth = tileWidth * useTextScale();
   if (photo) {
-    return <RemotePhoto isPublic photo={photo} shownWidth={tileWidth} style={styles.square} />;
+    return <RemotePhoto isPublic photo={photo} shownWidth={shownWidth} style={styles.square} />;
   }
   return (
     <View style={styles.square}>

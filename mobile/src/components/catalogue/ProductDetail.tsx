@@ -12,10 +12,23 @@ import { AppText, Heading } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { FactsBox } from '../ui/FactsBox';
 import { Screen } from '../ui/Screen';
+import { Bone, Skeleton } from '../ui/Skeleton';
 import { Row, Stack } from '../ui/Stack';
 import { Heart } from '../wishlist/Heart';
 import { BuyBar } from './BuyBar';
 import { Cover } from './Cover';
+
+export function DetailSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <DealLayout picture={<Bone height="square" />}>
+        <Bone width="70%" height={32} />
+        <Bone width="30%" height={24} />
+        <Bone height={120} />
+      </DealLayout>
+    </Skeleton>
+  );
+}
 
 export function ProductDetail({ product }: { product: Product }): ReactNode {
   const { t, euros } = useLocale();

@@ -25,13 +25,20 @@ function TileAction({ product }: { product: ProductSummary }): ReactNode {
     const edit = (): void => navigation.navigate('EditProduct', { id });
     return <Button compact kind="outline" label={t('products.edit')} onPress={edit} />;
   }
-  const soldOut = product.stock === 0;
+  if (product.stock === 0) {
+    return (
+      <View style={styles.soldOut}>
+        <AppText size="small" bold centered color="muted">
+          {t('products.soldOut')}
+        </AppText>
+      </View>
+    );
+  }
   return (
     <Button
       compact
-      kind={soldOut ? 'outline' : 'primary'}
-      label={t(soldOut ? 'products.soldOut' : 'cart.add')}
-      disabled={soldOut || !isOnline}
+      label={t('cart.add')}
+      disabled={!isOnline}
       // A list reuses this button for other products as it scrolls.
       busy={put.isPending && put.variables.productId === id}
       onPress={() =>
@@ -69,4 +76,10 @@ export const ProductTile = memo(function ProductTile({
 const styles = StyleSheet.create((theme) => ({
   tile: { gap: theme.space.sm, paddingHorizontal: theme.space.xs, paddingBottom: theme.space.xl },
   title: { marginTop: theme.space.sm },
+  soldOut: {
+    justifyContent: 'center',
+    minHeight: theme.size.target,
+    borderRadius: theme.radius.control,
+    backgroundColor: theme.colors.surface,
+  },
 }));

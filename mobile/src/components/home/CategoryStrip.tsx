@@ -1,7 +1,7 @@
 import type { CategoryTopic } from '@marketplace/contract/categories';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useCategories } from '../../api/categories';
 import { useLocale } from '../../lib/i18n';
@@ -23,13 +23,18 @@ const icons: Record<CategoryTopic, IconName> = {
   other: 'cube-outline',
 };
 
+const narrowestEntry = 80;
+
 function Entry(props: { icon: IconName; label: string; categoryId?: string }): ReactNode {
   const { icon, label, categoryId } = props;
   const navigation = useNavigation();
+  // The screen's edge cuts an entry in half, which shows that the strip scrolls.
+  const { width } = useWindowDimensions();
+  const minWidth = width / (Math.floor(width / narrowestEntry) + 0.5);
   return (
     <Touchable
       role="link"
-      style={styles.entry}
+      style={styles.entry(minWidth)}
       onPress={() => navigation.navigate('Search', categoryId ? { categoryId } : {})}
     >
       <View style={styles.disc}>
@@ -46,7 +51,7 @@ export function CategoryStrip(): ReactNode {
   return (
     <View style={styles.bleed}>
       <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-        <Row gap="lg" style={styles.entries}>
+        <Row gap="none">
           <Entry icon="grid-outline" label={t('home.everything')} />
           {categories?.map(({ id, topic, names }) => (
             <Entry key={id} icon={icons[topic]} label={names[language]} categoryId={id} />
@@ -59,8 +64,12 @@ export function CategoryStrip(): ReactNode {
 
 const styles = StyleSheet.create((theme) => ({
   bleed: { marginHorizontal: -theme.space.lg },
-  entries: { paddingHorizontal: theme.space.lg },
-  entry: { alignItems: 'center', gap: theme.space.xs },
+  entry: (minWidth: number) => ({
+    minWidth,
+    alignItems: 'center',
+    gap: theme.space.xs,
+    paddingHorizontal: theme.space.sm,
+  }),
   disc: {
     padding: theme.space.lg,
     borderRadius: theme.radius.pill,

@@ -27,7 +27,8 @@ const styles = StyleSheet.create((theme) => ({
     alignItems: 'center',
     gap: theme.space.sm,
     paddingHorizontal: theme.space.lg,
-    borderRadius: theme.radius.pill,
+    paddingVertical: theme.space.sm,
+    borderRadius: theme.radius.control,
     backgroundColor: theme.colors.surface,
   },
 }));

@@ -22,7 +22,9 @@ export function Avatar({ name, logoKey, size = 44 }: Props): ReactNode {
         style={styles.circle(size)}
       />
     );
-  const initials = name.split(/\s+/, 2).map((word) => [...word][0]);
+  // The first and the last word, which passes over a "de" or an "&".
+  const [first = '', ...others] = name.split(/\s+/);
+  const initials = [first, ...others.slice(-1)].map((word) => [...word][0]);
   return (
     <View aria-hidden style={styles.circle(size)}>
       <AppText bold size={size > 64 ? 'display' : 'body'} maxFontSizeMultiplier={1}>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useLocale } from '../../lib/i18n';
+import { useTextScale } from '../../lib/textScale';
 import type { Color } from '../../styles/themes';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -19,8 +20,9 @@ const tones = {
 export type Tone = keyof typeof tones;
 
 export function Badge({ label, tone = 'neutral' }: { label: string; tone?: Tone }): ReactNode {
+  const scale = useTextScale();
   return (
-    <View style={styles.badge(tones[tone].fill)}>
+    <View style={styles.badge(tones[tone].fill, scale)}>
       <AppText size="small" bold centered color={tones[tone].ink}>
         {label}
       </AppText>
@@ -66,10 +68,10 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.accent,
     pointerEvents: 'none',
   },
-  badge: (fill: Color) => ({
+  badge: (fill: Color, scale: number) => ({
     flexShrink: 1,
-    minWidth: 24,
-    paddingHorizontal: theme.space.sm,
+    minWidth: 24 * scale,
+    paddingHorizontal: theme.space.sm * scale,
     paddingVertical: 2,
     borderRadius: theme.radius.control,
     backgroundColor: theme.colors[fill],

@@ -86,6 +86,7 @@ const styles = StyleSheet.create((theme) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: theme.space.sm,
+    maxWidth: '100%',
     minHeight: compact ? theme.size.target : theme.size.control,
     paddingHorizontal: compact ? theme.space.sm : theme.space.lg,
     paddingVertical: theme.space.sm,

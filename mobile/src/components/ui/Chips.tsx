@@ -91,7 +91,7 @@ const styles = StyleSheet.create((theme) => ({
     justifyContent: 'center',
     gap: 6,
     maxWidth: '100%',
-    paddingHorizontal: theme.space.lg,
+    paddingHorizontal: theme.space.md,
     paddingVertical: theme.space.xs,
     borderRadius: theme.radius.control,
     borderWidth: 1,

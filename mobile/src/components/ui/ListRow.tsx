@@ -44,7 +44,7 @@ export function ListRow({
         )}
         {subtitle && (
           <AppText size="small" color="muted" numberOfLines={lines}>
-            {subtitle}
+            {subtitle.replace(/\n+/g, ' ')}
           </AppText>
         )}
         {children}
@@ -53,9 +53,9 @@ export function ListRow({
       {!isLarge && trailing}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={styles.row(isLarge)}>{content}</View>;
   return (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable onPress={onPress} style={styles.row(isLarge)}>
       {content}
       {!isLarge && <Icon name="chevron-forward" size={20} color="muted" />}
     </Touchable>
@@ -63,10 +63,10 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create((theme) => ({
-  row: {
+  row: (tall: boolean) => ({
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: tall ? 'flex-start' : 'center',
     gap: theme.space.md,
-    paddingVertical: theme.space.sm,
-  },
+    paddingVertical: tall ? theme.space.md : theme.space.sm,
+  }),
 }));

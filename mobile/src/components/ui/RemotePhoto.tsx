@@ -1,8 +1,9 @@
 import { Image, type ImageSource } from 'expo-image';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { imageUrl, thumbnailWidthFor } from '../../lib/imageUrl';
+import { useOnline } from '../../lib/online';
 import { usePrivateImage } from '../../lib/privateImages';
 import { Icon } from './Icon';
 
@@ -43,6 +44,9 @@ function Picture({
   fit = 'cover',
   style,
 }: Props & { source: ImageSource | undefined }): ReactNode {
+  // An image never tries again by itself, so one that failed waits for the connection without a source.
+  const [failedKey, setFailedKey] = useState<string>();
+  const waits = !useOnline() && failedKey === photo.key;
   return (
     <View
       style={[styles.frame, style]}
@@ -50,7 +54,8 @@ function Picture({
     >
       <View aria-hidden style={fillFrame}>
         <Image
-          source={source}
+          source={waits ? undefined : source}
+          onError={() => setFailedKey(photo.key)}
           placeholder={
             photo.blurhash ? { blurhash: photo.blurhash, width: 16, height: 16 } : undefined
           }

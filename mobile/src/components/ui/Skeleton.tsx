@@ -31,18 +31,33 @@ export function Bone({ width = '100%', height = 16 }: BoneProps): ReactNode {
   return <View style={styles.bone(width, height)} />;
 }
 
-export function RowsSkeleton(): ReactNode {
+/** `leading` is the width of the picture that leads each row, 0 for none. */
+export function RowsSkeleton({ leading = 75 }: { leading?: number }): ReactNode {
   return (
     <Skeleton>
       {[0, 1, 2, 3, 4].map((row) => (
         <Row key={row} gap="md">
-          <Bone width={75} height="square" />
+          {leading > 0 && <Bone width={leading} height="square" />}
           <Stack fill gap="sm">
             <Bone width="70%" />
             <Bone width="45%" />
             <Bone width="25%" />
           </Stack>
         </Row>
+      ))}
+    </Skeleton>
+  );
+}
+
+/** For labelled fields, and for boxes under headings. */
+export function BoxesSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      {[120, 48, 96].map((height) => (
+        <Stack key={height} gap="sm">
+          <Bone width="35%" />
+          <Bone height={height} />
+        </Stack>
       ))}
     </Skeleton>
   );

@@ -96,21 +96,25 @@ export function OfflineBanner(): ReactNode {
   );
 }
 
-/** Says, beside the buttons that being offline disables, why they are. It is often pinned, so it grows little. */
-export function OfflineReason(): ReactNode {
-  const { t } = useLocale();
-  if (useOnline()) return null;
+/** Says why the button beside it is disabled. It is often pinned, so it grows less than other text. */
+export function DisabledReason({ children }: { children: string }): ReactNode {
   return (
     <AppText size="small" color="muted" centered maxFontSizeMultiplier={1.3}>
-      {t('app.needsConnection')}
+      {children}
     </AppText>
   );
+}
+
+export function OfflineReason(): ReactNode {
+  const { t } = useLocale();
+  return !useOnline() && <DisabledReason>{t('app.needsConnection')}</DisabledReason>;
 }
 
 const styles = StyleSheet.create((theme) => ({
   empty: {
     alignSelf: 'center',
     alignItems: 'center',
+    width: '100%',
     maxWidth: 400,
     paddingVertical: 2 * theme.space.xxl,
     paddingHorizontal: theme.space.lg,

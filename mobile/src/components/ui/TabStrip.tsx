@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from './AppText';
 import { CountBadge } from './Badge';
@@ -13,11 +13,24 @@ interface Props<Name> {
 
 const centred = { flexGrow: 1, justifyContent: 'center' } as const;
 
-/** Underlined tabs for the parts of one screen. They scroll sideways when they do not fit. */
+/** Underlined tabs for the parts of one screen. Where they do not fit, they scroll to the active one. */
 export function TabStrip<Name extends string>({ tabs, active, onChange }: Props<Name>): ReactNode {
+  const scroller = useRef<ScrollView>(null);
+  const { width } = useWindowDimensions();
+  const [middles, setMiddles] = useState<Partial<Record<Name, number>>>({});
+  const middle = middles[active];
+  useEffect(() => {
+    if (middle) scroller.current?.scrollTo({ x: Math.max(0, middle - width / 2) });
+  }, [middle, width]);
+
   return (
     <View style={styles.strip}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={centred}>
+      <ScrollView
+        ref={scroller}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={centred}
+      >
         <View role="tablist" style={styles.tabs}>
           {tabs.map(({ name, label, count }) => (
             <Touchable
@@ -25,6 +38,9 @@ export function TabStrip<Name extends string>({ tabs, active, onChange }: Props<
               role="tab"
               aria-selected={name === active}
               style={styles.tab(name === active)}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setMiddles((known) => ({ ...known, [name]: layout.x + layout.width / 2 }))
+              }
               onPress={() => onChange(name)}
             >
               <AppText

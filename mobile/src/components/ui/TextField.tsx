@@ -76,7 +76,13 @@ export function TextField({
 
   return (
     <FieldFrame {...{ label, optional, hint, error, hideLabel, input }}>
-      <View style={styles.box(error ? 'danger' : focused ? 'tint' : 'border', focused)}>
+      <View
+        style={styles.box(
+          error ? 'danger' : focused ? 'tint' : 'border',
+          focused,
+          kind === 'search',
+        )}
+      >
         {leading}
         <Input
           ref={input}
@@ -123,14 +129,14 @@ export function TextField({
 }
 
 const styles = StyleSheet.create((theme) => ({
-  box: (edge: 'danger' | 'tint' | 'border', focused: boolean) => ({
+  box: (edge: 'danger' | 'tint' | 'border', focused: boolean, round: boolean) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: theme.space.sm,
     paddingHorizontal: theme.space.md,
     borderWidth: 1,
     borderColor: theme.colors[edge],
-    borderRadius: theme.radius.box,
+    borderRadius: round ? theme.radius.control : theme.radius.box,
     outlineStyle: 'solid',
     outlineWidth: focused ? 1 : 0,
     outlineColor: theme.colors[edge],

@@ -7,7 +7,7 @@ import { Button } from '../../components/ui/Button';
 import { Fact } from '../../components/ui/FactsBox';
 import { Screen } from '../../components/ui/Screen';
 import { RowsSkeleton } from '../../components/ui/Skeleton';
-import { Awaiting, EmptyState, OfflineReason } from '../../components/ui/States';
+import { Awaiting, DisabledReason, EmptyState, OfflineReason } from '../../components/ui/States';
 import { useLocale } from '../../lib/i18n';
 import { useOnline } from '../../lib/online';
 import { useRefetchOnFocus } from '../../lib/useRefetchOnFocus';
@@ -33,6 +33,7 @@ export default function CartScreen(): ReactNode {
     );
   }
 
+  const hasTooMany = linesOf(cart).some(exceedsStock);
   return (
     <Screen
       footer={
@@ -40,9 +41,10 @@ export default function CartScreen(): ReactNode {
           <Fact bold label={t('cart.total')} value={euros(cart.totalCents)} />
           <Button
             label={t('checkout.begin')}
-            disabled={!isOnline || cart.totalCents === 0 || linesOf(cart).some(exceedsStock)}
+            disabled={!isOnline || cart.totalCents === 0 || hasTooMany}
             onPress={() => navigation.navigate('Checkout')}
           />
+          {isOnline && hasTooMany && <DisabledReason>{t('cart.lowerFirst')}</DisabledReason>}
           <OfflineReason />
         </>
       }

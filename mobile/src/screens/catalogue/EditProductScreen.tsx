@@ -5,7 +5,7 @@ import { useAccount } from '../../api/account';
 import { useEditProduct, useProduct } from '../../api/products';
 import { ProductForm } from '../../components/productEditor/ProductForm';
 import { Screen } from '../../components/ui/Screen';
-import { RowsSkeleton } from '../../components/ui/Skeleton';
+import { BoxesSkeleton } from '../../components/ui/Skeleton';
 import { Awaiting, NotFound } from '../../components/ui/States';
 import { ApiError } from '../../lib/apiError';
 
@@ -46,7 +46,7 @@ export default function EditProductScreen({ route }: StaticScreenProps<{ id: str
   if (product?.storeId === storeId) return <Editor product={product} reread={query.refetch} />;
   return (
     <Screen>
-      {product ? <NotFound /> : <Awaiting query={query} skeleton={<RowsSkeleton />} />}
+      {product ? <NotFound /> : <Awaiting query={query} skeleton={<BoxesSkeleton />} />}
     </Screen>
   );
 }

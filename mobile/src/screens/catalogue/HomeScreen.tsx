@@ -27,7 +27,7 @@ export default function HomeScreen(): ReactNode {
             <SearchBar />
             <CategoryStrip />
             <Services />
-            <Row spread>
+            <Row spread wrap>
               <Heading size="heading">{t('home.featured')}</Heading>
               <Button
                 compact

@@ -1,14 +1,14 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useProduct } from '../../api/products';
-import { ProductDetail } from '../../components/catalogue/ProductDetail';
-import { DealSkeleton } from '../../components/deals/DealLayout';
+import { DetailSkeleton, ProductDetail } from '../../components/catalogue/ProductDetail';
 import { Screen } from '../../components/ui/Screen';
 import { Awaiting, EmptyState } from '../../components/ui/States';
 import { useLocale } from '../../lib/i18n';
 
 export default function ProductScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
   const { t } = useLocale();
+  const navigation = useNavigation();
   const query = useProduct(route.params.id);
   // A stored copy must not go on offering what the server has taken off sale.
   const isGone = query.error?.status === 404;
@@ -16,9 +16,13 @@ export default function ProductScreen({ route }: StaticScreenProps<{ id: string 
   return (
     <Screen width="grid">
       {isGone ? (
-        <EmptyState icon="eye-off-outline" title={t('products.gone')} />
+        <EmptyState
+          icon="eye-off-outline"
+          title={t('products.gone')}
+          action={{ label: t('search.browse'), onPress: () => navigation.navigate('Search', {}) }}
+        />
       ) : (
-        <Awaiting query={query} skeleton={<DealSkeleton />} />
+        <Awaiting query={query} skeleton={<DetailSkeleton />} />
       )}
     </Screen>
   );

@@ -6,6 +6,7 @@ import { PushPrompt } from '../../components/notifications/PushPrompt';
 import { Button } from '../../components/ui/Button';
 import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
+import { RowsSkeleton } from '../../components/ui/Skeleton';
 import { Stack } from '../../components/ui/Stack';
 import { useLocale } from '../../lib/i18n';
 import { useOnline } from '../../lib/online';
@@ -24,6 +25,7 @@ export default function NotificationsScreen(): ReactNode {
       <PagedList
         query={useNotifications()}
         renderItem={renderNotification}
+        skeleton={<RowsSkeleton leading={44} />}
         empty={{
           icon: 'notifications-outline',
           title: t('notifications.none'),

@@ -4,7 +4,6 @@ import { signOut, useAccount } from '../../api/account';
 import { useOfferCounts } from '../../api/offers';
 import { ProfileHead } from '../../components/profile/ProfileHead';
 import { ProfileLink, ProfileLinks } from '../../components/profile/ProfileLinks';
-import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { useLocale } from '../../lib/i18n';
 
@@ -55,8 +54,8 @@ export default function ProfileScreen(): ReactNode {
           label={t('support.title')}
           onPress={() => navigate('Support')}
         />
+        <ProfileLink icon="log-out-outline" label={t('profile.signOut')} onPress={signOut} />
       </ProfileLinks>
-      <Button kind="link" label={t('profile.signOut')} onPress={signOut} />
     </Screen>
   );
 }

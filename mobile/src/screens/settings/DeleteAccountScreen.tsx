@@ -7,7 +7,7 @@ import { Button } from '../../components/ui/Button';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { FactsBox } from '../../components/ui/FactsBox';
 import { Screen } from '../../components/ui/Screen';
-import { Spinner } from '../../components/ui/Spinner';
+import { BoxesSkeleton } from '../../components/ui/Skeleton';
 import { Awaiting, OfflineReason } from '../../components/ui/States';
 import { currentLocale, useLocale } from '../../lib/i18n';
 import { useOnline } from '../../lib/online';
@@ -23,7 +23,7 @@ export default function DeleteAccountScreen(): ReactNode {
   if (!outlook.data) {
     return (
       <Screen>
-        <Awaiting query={outlook} skeleton={<Spinner />} />
+        <Awaiting query={outlook} skeleton={<BoxesSkeleton />} />
       </Screen>
     );
   }

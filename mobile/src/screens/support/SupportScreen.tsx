@@ -6,6 +6,7 @@ import { TicketRow } from '../../components/support/TicketRow';
 import { Button } from '../../components/ui/Button';
 import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
+import { RowsSkeleton } from '../../components/ui/Skeleton';
 import { useLocale } from '../../lib/i18n';
 
 const renderTicket = ({ item }: { item: TicketSummary }): ReactElement => (
@@ -23,6 +24,7 @@ export default function SupportScreen(): ReactNode {
       <PagedList
         query={useTickets()}
         renderItem={renderTicket}
+        skeleton={<RowsSkeleton leading={0} />}
         empty={{
           icon: 'help-buoy-outline',
           title: t('support.empty'),

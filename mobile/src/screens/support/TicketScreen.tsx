@@ -5,7 +5,7 @@ import { useMarkSeen } from '../../components/notifications/useMarkSeen';
 import { ReplyForm } from '../../components/support/ReplyForm';
 import { TicketThread } from '../../components/support/TicketThread';
 import { Screen } from '../../components/ui/Screen';
-import { RowsSkeleton } from '../../components/ui/Skeleton';
+import { BoxesSkeleton } from '../../components/ui/Skeleton';
 import { Awaiting } from '../../components/ui/States';
 
 export default function TicketScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
@@ -15,7 +15,7 @@ export default function TicketScreen({ route }: StaticScreenProps<{ id: string }
   if (!ticket) {
     return (
       <Screen>
-        <Awaiting query={query} skeleton={<RowsSkeleton />} />
+        <Awaiting query={query} skeleton={<BoxesSkeleton />} />
       </Screen>
     );
   }

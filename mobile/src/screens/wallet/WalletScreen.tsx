@@ -6,6 +6,7 @@ import { Heading } from '../../components/ui/AppText';
 import { Figure } from '../../components/ui/Figures';
 import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
+import { RowsSkeleton } from '../../components/ui/Skeleton';
 import { Stack } from '../../components/ui/Stack';
 import { TransactionRow } from '../../components/wallet/TransactionRow';
 import { useLocale } from '../../lib/i18n';
@@ -22,6 +23,7 @@ export default function WalletScreen(): ReactNode {
       <PagedList
         query={useWalletTransactions()}
         renderItem={renderTransaction}
+        skeleton={<RowsSkeleton leading={0} />}
         empty={{ icon: 'wallet-outline', title: t('wallet.empty'), hint: t('wallet.emptyHint') }}
         header={
           <Stack gap="xl">
