@@ -43,6 +43,7 @@ export async function savePicture(page: Page, folderName: string, name: string):
       .toBuffer();
 
   await page.emulateMedia({ colorScheme: 'dark' });
+  await page.waitForTimeout(settleMs);
   const darkPhone = await shoot(page, phone);
   const darkTablet = await halved(await shoot(page, tablet));
   await page.emulateMedia({ colorScheme: 'light' });

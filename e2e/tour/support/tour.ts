@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import type { Page } from '@playwright/test';
 import { accessibilityFaults } from '../../support/accessibility';
 import { expect, test as journey } from '../../support/journey';
@@ -27,7 +28,12 @@ export const test = journey.extend<Fixtures>({
 // A check that meets a fade or a reflow half-way looks again. A fault stays, and fails the tour
 // at its end, so that one run names them all.
 async function expectNone(what: string, find: () => Promise<string[]>): Promise<void> {
-  await expect.configure({ soft: true }).poll(find, { message: what, timeout: 10_000 }).toEqual([]);
+  let faults = await find();
+  for (let pauseMs = 100; faults.length > 0 && pauseMs < 2000; pauseMs *= 2) {
+    await setTimeout(pauseMs);
+    faults = await find();
+  }
+  expect.soft(faults, what).toEqual([]);
 }
 
 /** Checks what the page shows now and, with `SCREENSHOTS=folder`, saves a picture of it. */
