@@ -5,6 +5,15 @@ export interface Preparable<Row> {
   prepare: (name: string) => { execute: (values: Record<string, unknown>) => Promise<Row[]> };
 }
 
+/** What `make` gives for a database handle, made at its first use. */
+export function oncePerHandle<Made>(make: (db: Queries) => Made): (db: Queries) => Made {
+  const byHandle = new WeakMap<Queries, Made>();
+  return (db) => {
+    if (!byHandle.has(db)) byHandle.set(db, make(db));
+    return byHandle.get(db) as Made;
+  };
+}
+
 let statementCount = 0;
 
 /** A query that Drizzle builds and PostgreSQL parses once per connection, for the hot paths. */
@@ -12,12 +21,7 @@ export function prepared<Statement>(
   build: (db: Queries) => { prepare: (name: string) => Statement },
 ): (db: Queries) => Statement {
   const name = `statement_${++statementCount}`;
-  const statements = new WeakMap<Queries, Statement>();
-  return (db) => {
-    const statement = statements.get(db) ?? build(db).prepare(name);
-    statements.set(db, statement);
-    return statement;
-  };
+  return oncePerHandle((db) => build(db).prepare(name));
 }
 
 /** A prepared statement for each shape of a query. Shapes must be few: each is kept for good. */

@@ -19,6 +19,19 @@ async function statusesOf(times: number, attempt: () => Promise<{ status: number
   return statuses;
 }
 
+test('requests that arrive together are each answered as their own sender', async () => {
+  const people = await Promise.all([signUp(server), signUp(server), signUp(server)]);
+  const tokens = Array.from({ length: 60 }, (_, n) => people[n % 4]?.token ?? 'no-such-token');
+  const answers = await Promise.all(
+    tokens.map(async (token) => {
+      const headers = { authorization: `Bearer ${token}` };
+      const answer = await fetch(`${server.url}/api/account`, { headers });
+      return answer.ok ? (await answer.json()).id : answer.status;
+    }),
+  );
+  expect(answers).toEqual(tokens.map((_, n) => people[n % 4]?.id ?? 401));
+});
+
 test('an email is one account however it is typed', async () => {
   const body = { email: ' Seller@Example.COM ', password, displayName: ' Łukasz 🙂 ' };
   const { user } = await visitor.call('signUp', { body, headers: { 'accept-language': 'nl-BE' } });

@@ -1,5 +1,6 @@
 import type { Session } from '@marketplace/contract/accounts';
-import { and, eq, gt, lte, sql, type SQL } from 'drizzle-orm';
+import DataLoader from 'dataloader';
+import { lte, sql, type SQL } from 'drizzle-orm';
 import type { Caller } from '../../core/caller';
 import type { Context } from '../../core/context';
 import { sha256 } from '../../core/hash';
@@ -7,7 +8,7 @@ import type { ScheduledJob } from '../../core/jobs';
 import { transact, type Transaction } from '../../core/transaction';
 import { externalSignIns, resetLinks, sessions, users } from '../../db/schema/accounts';
 import { stores } from '../../db/schema/stores';
-import { given, prepared, secondsFromNow } from '../../db/statements';
+import { given, oncePerHandle, prepared, secondsFromNow, subquery } from '../../db/statements';
 import { newSecret } from './secrets';
 import { readUser } from './users';
 
@@ -23,24 +24,39 @@ export async function startSession(tx: Transaction, userId: string): Promise<Ses
   return { token, user: await readUser(tx, userId) };
 }
 
-const selectCaller = prepared((db) =>
+const callerAsked = subquery<Caller | null>(sql`
+  select json_build_object(
+    'userId', ${users.id},
+    'sessionId', ${sessions.id},
+    'language', ${users.language},
+    'isAdmin', ${users.isAdmin},
+    'storeId', ${stores.id}
+  )
+  from ${sessions}
+  join ${users} on ${users.id} = ${sessions.userId}
+  left join ${stores} on ${stores.ownerId} = ${users.id}
+  where ${sessions.tokenHash} = asked.hash and ${sessions.expiresAt} > now()`);
+
+// The planner cannot count the hashes inside `(select …)`, so one plan serves any number of them.
+const selectCallers = prepared((db) =>
   db
-    .select({
-      userId: users.id,
-      sessionId: sessions.id,
-      language: users.language,
-      isAdmin: users.isAdmin,
-      storeId: stores.id,
-    })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .leftJoin(stores, eq(stores.ownerId, users.id))
-    .where(and(eq(sessions.tokenHash, given('tokenHash')), gt(sessions.expiresAt, sql`now()`))),
+    .select({ caller: callerAsked })
+    .from(sql`unnest((select ${given('hashes')}::text[])) with ordinality as asked (hash, place)`)
+    .orderBy(sql`place`),
+);
+
+/** Requests that arrive in one turn of the event loop share a query. No answer is kept. */
+const callerLookup = oncePerHandle(
+  (db) =>
+    new DataLoader((hashes: readonly string[]) => selectCallers(db).execute({ hashes }), {
+      cache: false,
+      batchScheduleFn: setImmediate,
+    }),
 );
 
 export async function callerOfToken({ db }: Context, token: string): Promise<Caller | undefined> {
-  const [caller] = await selectCaller(db).execute({ tokenHash: sha256(token) });
-  return caller;
+  const { caller } = await callerLookup(db).load(sha256(token));
+  return caller ?? undefined;
 }
 
 /** Revokes the tokens, and closes their sockets on every server process. */
