@@ -76,7 +76,16 @@ async function readPages(query: Query, pages: number) {
 test('the pages of any search, filters and order hold each match once, in order', async () => {
   const anyQuery = fc.record(
     {
-      q: fc.constantFrom('common', 'rare', 'old', 'comm ra', 'us', 'missing'),
+      q: fc.constantFrom(
+        'common',
+        'rare',
+        'old',
+        'comm ra',
+        'plain old',
+        'old rare',
+        'us',
+        'missing',
+      ),
       categoryId: fc.constantFrom(...categoryIds),
       country: fc.constantFrom('DE', 'FR', 'IS'),
       minCents: fc.constantFrom(0, 1000, 4900),
@@ -86,7 +95,7 @@ test('the pages of any search, filters and order hold each match once, in order'
     { requiredKeys: ['sort'] },
   );
   const examples = productSorts.flatMap((sort) =>
-    [undefined, 'old', 'rare'].map((q): [Query] => [{ sort, q }]),
+    [undefined, 'old', 'rare', 'old comm', 'new missing'].map((q): [Query] => [{ sort, q }]),
   );
   await fc.assert(
     fc.asyncProperty(anyQuery as fc.Arbitrary<Query>, async (query) => {

@@ -19,6 +19,20 @@ import { wordBeginnings } from './searchWords';
 /** How far down the list a page is looked for, before the index of words or of prices is asked. */
 const reach = { words: 1000, price: 4000 };
 
+// Empty if nothing typed was a word, and then it matches nothing.
+const allWords = sql`${given('allWords')}::tsquery`;
+
+// The index reads every entry of a beginning, so a common one is better checked on the few rows
+// that a rare one leaves. Rare is what none of the newest products has.
+const rareWordsElseAll = sql`coalesce((
+  with newest as materialized (
+    select search_words from ${products} where ${onSale}
+    order by created_at desc, id desc limit (select 300)
+  )
+  select string_agg(word, ' & ')::tsquery from unnest(${given('words')}::text[]) as word
+  where not exists (select from newest where search_words @@ (select word::tsquery))
+), ${allWords})`;
+
 const pricePosition = z.tuple([z.int(), z.uuid()]);
 const orders = {
   newest: { by: 'createdAt', falling: true, position: timePosition },
@@ -34,6 +48,7 @@ interface Shape {
   min: boolean;
   max: boolean;
   cursor: boolean;
+  severalWords: boolean;
   /** The condition that an index in the list's order cannot seek, and how its rows are found. */
   sieve?: { of: keyof typeof reach; by: 'reading down' | 'own index' };
 }
@@ -46,7 +61,7 @@ const selectPage = preparedByShape((db, shape: Shape) => {
 
   // These name their columns bare, so that they apply to the table and to a subquery alike.
   const sieves = {
-    words: sql`search_words @@ ${given('words')}::tsquery`,
+    words: sql`search_words @@ ${allWords}`,
     price: and(
       sql`price_cents >= ${given('minCents')}`.if(shape.min),
       sql`price_cents <= ${given('maxCents')}`.if(shape.max),
@@ -69,6 +84,9 @@ const selectPage = preparedByShape((db, shape: Shape) => {
   if (sieve?.by === 'reading down') {
     const depth = sql.raw(`(select ${reach[sieve.of]})`);
     candidates = sql`(${listed} ${inOrder} limit ${depth}) as candidates where ${sieves[sieve.of]}`;
+  } else if (sieve && shape.severalWords) {
+    const rare = sql`search_words @@ ${rareWordsElseAll}`;
+    candidates = sql`(${listed} and ${rare} offset 0) as candidates where ${sieves.words}`;
   } else if (sieve) {
     candidates = sql`(${listed} and ${sieves[sieve.of]} offset 0) as candidates`;
   }
@@ -87,7 +105,8 @@ export async function listProducts(
 ): Promise<Page<ProductSummary>> {
   const { by, position } = orders[sort];
   const [lastValue, lastId] = cursor ? readCursor<unknown[]>(cursor, position) : [];
-  const values = { ...filters, words: q && wordBeginnings(q), lastValue, lastId };
+  const words = wordBeginnings(q ?? '');
+  const values = { ...filters, words, allWords: words.join(' & '), lastValue, lastId };
   const shape = {
     sort,
     category: filters.categoryId !== undefined,
@@ -95,6 +114,7 @@ export async function listProducts(
     min: filters.minCents !== undefined,
     max: filters.maxCents !== undefined,
     cursor: Boolean(cursor),
+    severalWords: words.length > 1,
   };
   const read = (sieve: Shape['sieve']): Promise<SummaryRow[]> =>
     selectPage(db, { ...shape, sieve }).execute(values);

@@ -19,9 +19,7 @@ export function searchWordsOf(product: { title: string; description: string }): 
   return quotedWords(`${text} ${text.replace(/[-']/g, '')}`).join(' ');
 }
 
-/** The `tsquery` for products with a word that begins with each typed one. Empty matches none. */
-export function wordBeginnings(search: string): string {
-  return quotedWords(foldForSearch(search))
-    .map((quoted) => `${quoted}:*`)
-    .join(' & ');
+/** A `tsquery` for each typed word, which matches the words that begin with it. */
+export function wordBeginnings(search: string): string[] {
+  return quotedWords(foldForSearch(search)).map((quoted) => `${quoted}:*`);
 }
