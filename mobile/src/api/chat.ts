@@ -57,9 +57,12 @@ export function useConversation(id: string | undefined): UseQueryResult<Conversa
 }
 
 /** Newest first. */
-export function useMessages(id: string): Paged<Message> {
-  return usePaged(threadKey(id), (cursor, signal) =>
-    call(chatRoutes.listMessages, { params: { id }, query: { cursor }, signal }),
+export function useMessages(id = ''): Paged<Message> {
+  return usePaged(
+    threadKey(id),
+    (cursor, signal) =>
+      call(chatRoutes.listMessages, { params: { id }, query: { cursor }, signal }),
+    { enabled: id !== '' },
   );
 }
 

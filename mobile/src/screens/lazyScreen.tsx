@@ -34,7 +34,14 @@ export function lazyScreen<Props extends object = object>(
   };
 }
 
-/** Fetches every screen's code, one at a time, so that each opens at once and offline. */
+/** A browser opens six connections, and the others stay free for what the person asks for. */
+const loadsAtOnce = 3;
+
+/** Fetches every screen's code, so that each opens at once and offline. */
 export async function preloadScreens(): Promise<void> {
-  for (const load of loaders) await load().catch(() => undefined);
+  const waiting = loaders.values();
+  async function loadNext(): Promise<void> {
+    for (const load of waiting) await load().catch(() => undefined);
+  }
+  await Promise.all(Array.from({ length: loadsAtOnce }, loadNext));
 }

@@ -4,7 +4,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useLayoutEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { useConversation } from '../../api/chat';
+import { useConversation, useMessages } from '../../api/chat';
 import { useLocale } from '../../lib/i18n';
 import { useOpenRecord } from '../notifications/useOpenRecord';
 import { ListRow } from '../ui/ListRow';
@@ -38,6 +38,8 @@ interface Props {
 export function Thread({ id, finding }: Props): ReactNode {
   const navigation = useNavigation();
   const query = useConversation(id);
+  // The list needs them next, so they are read beside the conversation.
+  useMessages(id);
   const { data: conversation } = query;
   const awaited = id === undefined && finding ? finding : query;
 

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useAddresses } from '../../api/addresses';
 import { useShoppingCart } from '../../api/cart';
 import { usePaymentMethods } from '../../api/orders';
 import { CheckoutForm } from '../../components/orders/CheckoutForm';
@@ -13,6 +14,8 @@ export default function CheckoutScreen(): ReactNode {
   const { navigate } = useNavigation();
   const cart = useShoppingCart();
   const methods = usePaymentMethods();
+  // The form needs them next, so they are read beside the others.
+  useAddresses();
 
   if (!cart.data || !methods.data) {
     return (
