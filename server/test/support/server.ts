@@ -1,12 +1,24 @@
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterAll } from 'vitest';
+import { PGlite } from '@electric-sql/pglite';
+import { afterAll, inject } from 'vitest';
 import { readSettings } from '../../src/cli/settings';
 import { startServer } from '../../src/cli/start';
-import { openEmbeddedDatabase } from '../../src/db/embedded';
+import { databaseOn } from '../../src/db/embedded';
 import { apiClient } from './client';
 import { createPostgresDatabase, onPostgres } from './database';
+
+declare module 'vitest' {
+  interface ProvidedContext {
+    emptyDatabaseFile: string;
+  }
+}
+
+async function openInMemory() {
+  const loadDataDir = new Blob([await readFile(inject('emptyDatabaseFile'))]);
+  return databaseOn(await PGlite.create({ loadDataDir }));
+}
 
 /** The real server on a database of its own. Await it at the top of a file; it stops after the file. */
 export async function startTestServer(
@@ -24,7 +36,7 @@ export async function startTestServer(
     ...variables,
   });
   const server = await startServer(settings, {
-    open: postgres ? undefined : () => openEmbeddedDatabase(),
+    open: postgres ? undefined : openInMemory,
     ...options,
   });
   afterAll(async () => {
