@@ -30,7 +30,7 @@ export const repairs = pgTable(
     model: text().notNull(),
     issue: text().notNull(),
     serviceType: text({ enum: serviceTypes }).notNull(),
-    /** No foreign key: the address may be edited or deleted, and the copy is what counts. */
+    /** No foreign key: the address may be removed, and the copy is what counts. */
     pickupAddressId: uuid(),
     pickupAddress: jsonb().$type<AddressSnapshot>(),
     preferredDate: date({ mode: 'string' }),
