@@ -26,7 +26,7 @@ test('requests that arrive together are each answered as their own sender', asyn
     tokens.map(async (token) => {
       const headers = { authorization: `Bearer ${token}` };
       const answer = await fetch(`${server.url}/api/account`, { headers });
-      return answer.ok ? (await answer.json()).id : answer.status;
+      return answer.ok ? ((await answer.json()) as { id: string }).id : answer.status;
     }),
   );
   expect(answers).toEqual(tokens.map((_, n) => people[n % 4]?.id ?? 401));

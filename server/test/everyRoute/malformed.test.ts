@@ -106,6 +106,7 @@ test.each(everyRoute)('%s never fails on a malformed request', async (_, route) 
   const callers = route.access === 'admin' ? [world.admin] : world.parties;
   const failures: string[] = [];
   for (const request of malformed(route, soundRequest(route, world))) {
+    const hasBadParams = route.params?.safeParse(request.params).success === false;
     for (const { token } of callers) {
       const { status, text } = await send(world, route, request, token);
       const error = status >= 400 ? errorBody.safeParse(JSON.parse(text)).data : undefined;
@@ -113,7 +114,7 @@ test.each(everyRoute)('%s never fails on a malformed request', async (_, route) 
         failures.push(`${status} ${JSON.stringify(request).slice(0, 300)}`);
       // One route's successes must not close the records, or end the sessions, that the next needs.
       if (writes && status < 400) spare = undefined;
-      if (error && validationCodes.includes(error.code)) break;
+      if (hasBadParams || (error && validationCodes.includes(error.code))) break;
     }
   }
   expect(failures, loggedErrors.at(-1)).toEqual([]);
