@@ -11,5 +11,8 @@ export type Api = { [Name in RouteName]: (input?: Input<Name>) => Promise<Output
 export function apiAt(origin: string, caller: { token?: string; language?: Language } = {}): Api {
   const { call } = apiClient(origin, caller.token, caller.language ?? 'en');
   const names = Object.keys(routes) as RouteName[];
-  return Object.fromEntries(names.map((name) => [name, call.bind(null, name)])) as Api;
+  const calls: Record<string, unknown> = Object.fromEntries(
+    names.map((name) => [name, call.bind(null, name)]),
+  );
+  return calls as Api;
 }
