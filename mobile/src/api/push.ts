@@ -1,6 +1,6 @@
 import { notificationRoutes, type PushDevice } from '@marketplace/contract/notifications';
 import { observable, useObservable } from '../lib/observable';
-import { onForeground, online } from '../lib/online';
+import { onComeback } from '../lib/online';
 import type { PushPermission, PushReceiver } from '../lib/push/pushReceiver';
 import { pushReceiver } from '../lib/push/receiver';
 import { call } from './client';
@@ -46,15 +46,14 @@ export function keepPushRegistered(): () => void {
   const subscriptions = [
     pushReceiver.onTokenChange((device) => void register(device)),
     permission.subscribe((now) => now === 'granted' && check()),
-    online.subscribe((isOnline) => isOnline && check()),
-    onForeground(check),
+    onComeback(check),
   ];
   check();
 
   return () => {
     stopped = true;
     for (const unsubscribe of subscriptions) unsubscribe();
-    // Signing out offline leaves the session on the server, which would go on pushing.
+    // After signing out offline, the server goes on pushing until it hears of that.
     void pushReceiver.forget();
   };
 }

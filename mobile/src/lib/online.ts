@@ -1,12 +1,16 @@
 import { healthRoutes } from '@marketplace/contract/health';
 import { routeUrl } from '@marketplace/contract/route';
-import NetInfo from '@react-native-community/netinfo';
-import { AppState, Platform } from 'react-native';
+import { AppState } from 'react-native';
+import { onNetworkChange } from './network';
 import { observable, useObservable } from './observable';
 import { serverOrigin } from './server';
 
+const healthUrl = serverOrigin + routeUrl(healthRoutes.checkHealth);
+const probeMs = { patience: 15_000, whileOnline: 60_000, whileOffline: 3000 };
+
 /** Whether our own server can be reached. */
 export const online = observable(true);
+const doubts = observable(0);
 
 export function useOnline(): boolean {
   return useObservable(online);
@@ -14,28 +18,33 @@ export function useOnline(): boolean {
 
 /** For when something hints that the answer has changed. */
 export function recheckOnline(): void {
-  void NetInfo.refresh();
+  doubts.set(doubts.get() + 1);
 }
 
+/** Any answer short of a server failure, a rate limit included, shows that the server is there. */
+function serverAnswers(): Promise<boolean> {
+  return fetch(healthUrl, { signal: AbortSignal.timeout(probeMs.patience) }).then(
+    ({ status }) => status < 500,
+    () => false,
+  );
+}
+
+/** Keeps `online` true to the server. Call it once. */
 export function watchOnline(): void {
-  NetInfo.configure({
-    reachabilityUrl: serverOrigin + routeUrl(healthRoutes.checkHealth),
-    reachabilityMethod: 'GET',
-    // Any answer short of a server failure, a rate limit included, shows that the server is there.
-    reachabilityTest: (response) => Promise.resolve(response.status < 500),
-    reachabilityShortTimeout: 3000,
-    useNativeReachability: false,
+  let lastSettled = 0;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  doubts.subscribe(async (doubt) => {
+    const answers = await serverAnswers();
+    // A probe that hung on the last network says nothing about this one.
+    if (doubt < lastSettled) return;
+    lastSettled = doubt;
+    clearTimeout(timer);
+    timer = setTimeout(recheckOnline, answers ? probeMs.whileOnline : probeMs.whileOffline);
+    online.set(answers);
   });
-  NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-    if (isConnected === false) online.set(false);
-    else if (typeof isInternetReachable === 'boolean') online.set(isInternetReachable);
-  });
-  // In Chromium netinfo hears only of a change in the kind of connection.
-  if (Platform.OS === 'web') {
-    window.addEventListener('online', recheckOnline);
-    window.addEventListener('offline', recheckOnline);
-  }
+  onNetworkChange(recheckOnline);
   onForeground(recheckOnline);
+  recheckOnline();
 }
 
 /** Returns the function that unsubscribes. */
@@ -44,4 +53,14 @@ export function onForeground(listener: () => void): () => void {
     if (state === 'active') listener();
   });
   return () => subscription.remove();
+}
+
+/** When the connection or the app comes back. Returns the function that unsubscribes. */
+export function onComeback(listener: () => void): () => void {
+  const stopOnline = online.subscribe((isOnline) => isOnline && listener());
+  const stopForeground = onForeground(listener);
+  return () => {
+    stopOnline();
+    stopForeground();
+  };
 }

@@ -7,7 +7,7 @@ import {
   type ServerFrame,
 } from '@marketplace/contract/socket';
 import { observable, useObservable } from './observable';
-import { onForeground, online, recheckOnline } from './online';
+import { onComeback, online, recheckOnline } from './online';
 import { openSocket } from './openSocket';
 import { serverOrigin } from './server';
 import { endSession } from './session';
@@ -94,14 +94,12 @@ export function keepSocketOpen(token: string): () => void {
   }
 
   const heartbeat = setInterval(() => sendFrame({ type: 'ping' }), heartbeatMs);
-  const stopForeground = onForeground(wake);
-  const stopOnline = online.subscribe((isOnline) => isOnline && wake());
+  const stopWaking = onComeback(wake);
   connect();
 
   return () => {
     clearInterval(heartbeat);
-    stopForeground();
-    stopOnline();
+    stopWaking();
     disconnect();
   };
 }

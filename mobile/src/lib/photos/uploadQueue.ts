@@ -1,7 +1,7 @@
 import type { Photo } from '@marketplace/contract/media';
 import { text } from '@marketplace/contract/texts';
 import { ApiError } from '../apiError';
-import { onForeground, online } from '../online';
+import { onComeback, online } from '../online';
 import { releaseFile } from './file';
 import { PhotoRefused, type PhotoFile, type Transfer } from './photoFile';
 import type { PhotoSet } from './photoSet';
@@ -27,11 +27,9 @@ export class UploadQueue {
   /** Returns what stops it. A form stops it on closing, so nothing is sent in another's session. */
   start(): () => void {
     const run = (this.run = new AbortController());
-    const resume = (): void => this.retry();
     const subscriptions = [
       this.photos.state.subscribe(() => this.advance()),
-      online.subscribe((isOnline) => isOnline && resume()),
-      onForeground(resume),
+      onComeback(() => this.retry()),
     ];
     prepareToShrink();
     for (const tile of this.inState('restoring')) void this.restore(tile, run.signal);
@@ -142,6 +140,7 @@ export class UploadQueue {
       if (stopped.aborted || !this.photos.find(id)) return releaseFile(resized);
       // A full disk costs the draft its copy, not the upload.
       const kept = await this.photos.keeping?.shelf.put(id, resized).catch(() => undefined);
+      if (kept && kept.uri !== resized.uri) releaseFile(resized);
       if (stopped.aborted) return;
       this.photos.update(id, { file: kept ?? resized, resized: true, state: 'queued' });
       releaseFile(original);
