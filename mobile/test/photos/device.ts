@@ -1,4 +1,5 @@
 import { File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 
 // The test that imports this must mock expo-image-manipulator and expo-image-picker.
@@ -24,26 +25,38 @@ export function picked(...files: File[]) {
   };
 }
 
+/** The native images and contexts that have not been released. */
+export const inMemory = new Set<object>();
+
+function allocate<Native extends object>(parts: Native) {
+  const native = { ...parts, release: () => void inMemory.delete(native) };
+  inMemory.add(native);
+  return native;
+}
+
 /** Every file decodes to this size. `bytesAt` gives an encoding's size by its quality. */
 export function stubManipulator(
   decoded = { width: 3000, height: 4000 },
   bytesAt = (_: number) => 9,
 ) {
   const saved: object[] = [];
-  jest.mocked(ImageManipulator.manipulate).mockImplementation(() => {
-    let size = decoded;
-    const context = {
-      release: jest.fn(),
-      resize: (to: typeof size) => ((size = to), context),
-      renderAsync: async () => ({
-        ...size,
-        release: jest.fn(),
-        async saveAsync(options: { compress: number }) {
-          saved.push({ ...size, ...options });
-          return { uri: cachedFile(new Uint8Array(bytesAt(options.compress))).uri };
-        },
-      }),
-    };
+  jest.spyOn(Image, 'loadAsync').mockImplementation(async (_, { maxWidth = Infinity } = {}) => {
+    const scale = Math.min(1, maxWidth / Math.max(decoded.width, decoded.height));
+    return allocate({ width: decoded.width * scale, height: decoded.height * scale }) as never;
+  });
+  jest.mocked(ImageManipulator.manipulate).mockImplementation((source) => {
+    let { width, height } = typeof source === 'string' ? decoded : (source as never);
+    const context = allocate({
+      resize: (to: typeof decoded) => (({ width, height } = to), context),
+      renderAsync: async () =>
+        allocate({
+          ...{ width, height },
+          async saveAsync(options: { compress: number }) {
+            saved.push({ width, height, ...options });
+            return { uri: cachedFile(new Uint8Array(bytesAt(options.compress))).uri };
+          },
+        }),
+    });
     return context as never;
   });
   return saved;

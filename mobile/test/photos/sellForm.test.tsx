@@ -2,9 +2,11 @@ import { NavigationContext } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import * as picker from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
 import { randomUUID } from 'node:crypto';
+import { Modal } from 'react-native';
 import { queryClient } from '../../src/api/cache';
 import { CategoryField } from '../../src/components/drafts/CategoryField';
 import { PhotoField } from '../../src/components/photos/PhotoField';
@@ -112,6 +114,14 @@ test('typing renders no other field', async () => {
   expect(props().map((now, index) => now === before[index])).toEqual([true, true, true]);
 });
 
+test('a tile is decoded at its own size, and the viewer turns with the phone', async () => {
+  await openForm();
+  await choosePhotos(1);
+  expect(screen.UNSAFE_getByType(Image).props.enforceEarlyResizing).toBe(true);
+  fireEvent.press(screen.getByLabelText(/^Enlarge photo/));
+  expect(screen.UNSAFE_getByType(Modal).props.supportedOrientations).toContain('landscape');
+});
+
 test('a denied camera is explained, with a link to the settings', async () => {
   allowCamera(false);
   await openForm();
@@ -122,10 +132,11 @@ test('a denied camera is explained, with a link to the settings', async () => {
   expect(openSettings).toHaveBeenCalled();
 });
 
-test('a draft’s photos are copied out of the cache, and remembered by name', async () => {
+test('a draft’s photos are moved out of the cache, and remembered by name', async () => {
+  for (const file of Paths.cache.list()) file.delete();
   await openForm();
   await choosePhotos(2);
-  for (const file of Paths.cache.list()) file.delete();
+  expect(Paths.cache.list()).toEqual([]);
 
   const { saved, shelf } = new Draft(accountId, 'offer').photos.keeping!;
   expect(saved).toHaveLength(2);

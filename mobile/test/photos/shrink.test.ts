@@ -1,9 +1,12 @@
+import { Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
+import { ImageManipulator } from 'expo-image-manipulator';
 import fc from 'fast-check';
 import { fitWithin } from '../../src/lib/photos/fit';
 import { inspectPhoto } from '../../src/lib/photos/inspect';
 import { PhotoRefused } from '../../src/lib/photos/photoFile';
 import { shrinkPhoto } from '../../src/lib/photos/shrink';
-import { cachedFile, jpegBytes, pngBytes, stubManipulator } from './device';
+import { cachedFile, inMemory, jpegBytes, pngBytes, stubManipulator } from './device';
 
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
@@ -15,6 +18,28 @@ function shrink(bytes: number[]) {
   return shrinkPhoto({ uri: file.uri, blob: file });
 }
 
+const heicBytes = [...Buffer.from('....ftypheic')];
+
+afterEach(() => {
+  expect(inMemory.size).toBe(0);
+  for (const file of Paths.cache.list()) file.delete();
+});
+
+test.each([[jpegBytes], [heicBytes]])('a camera’s photo is never decoded whole', async (bytes) => {
+  const saved = stubManipulator({ width: 9000, height: 12_000 });
+  await shrink(bytes);
+  expect(ImageManipulator.manipulate).toHaveBeenLastCalledWith(
+    expect.objectContaining({ width: 1200, height: 1600 }),
+  );
+  expect(saved).toMatchObject([{ width: 1200, height: 1600, format: 'jpeg' }]);
+});
+
+test('a HEIC that this phone cannot decode is refused as such', async () => {
+  stubManipulator();
+  jest.mocked(Image.loadAsync).mockRejectedValueOnce(new Error());
+  await expect(shrink(heicBytes)).rejects.toThrow('media.heic');
+});
+
 test('the quality steps down until the photo is under the limit', async () => {
   const saved = stubManipulator(undefined, (quality) => (quality > 0.7 ? 2_000_000 : 500));
   expect((await shrink(jpegBytes)).blob.size).toBe(500);
@@ -22,12 +47,14 @@ test('the quality steps down until the photo is under the limit', async () => {
     { width: 1200, height: 1600, format: 'jpeg', compress: 0.8 },
     { width: 1200, height: 1600, format: 'jpeg', compress: 0.65 },
   ]);
+  expect(Paths.cache.list().map(({ size }) => size)).toEqual([jpegBytes.length, 500]);
 });
 
 test('a small PNG keeps its size and its transparency', async () => {
   const saved = stubManipulator({ width: 300, height: 200 });
   await shrink(pngBytes);
   expect(saved).toMatchObject([{ width: 300, height: 200, format: 'webp' }]);
+  expect(ImageManipulator.manipulate).toHaveBeenLastCalledWith(expect.any(String));
 });
 
 test('a JPEG is whole with a video behind it, and not by its thumbnail alone', () => {

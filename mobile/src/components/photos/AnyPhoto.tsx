@@ -26,6 +26,8 @@ export function AnyPhoto({ photo, ...props }: Props): ReactNode {
         contentFit={props.fit}
         // A disk cache would hold a private photo a second time.
         cachePolicy="memory"
+        // iOS would decode each picked photo whole for its tile: 400 MB for eight of 12 megapixels.
+        enforceEarlyResizing={props.fit === 'cover'}
         accessibilityLabel=""
         style={fillFrame}
       />

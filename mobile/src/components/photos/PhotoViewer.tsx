@@ -41,6 +41,7 @@ export function PhotoViewer({ photos, startAt = 0, isPublic, onClose, actions }:
       animationType="fade"
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
       aria-label={t('photos.label')}
       onRequestClose={onClose}
     >

@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import type { FileAnswer, FileRequest, PhotoFile } from './photoFile';
 
 /** Whether a photo can be shown at no cost before it is resized. */
@@ -17,5 +17,11 @@ export async function postFile(
   return { status, text: body };
 }
 
-/** The system empties the cache folder by itself, and a draft deletes its own copies. */
-export function releaseFile(_file: PhotoFile): void {}
+/**
+ * Deletes what the picker or the manipulator left in the cache folder, which the system empties
+ * only when the disk is full. A draft deletes its own copies.
+ */
+export function releaseFile({ uri }: PhotoFile): void {
+  const file = new File(uri);
+  if (uri.startsWith(Paths.cache.uri) && file.exists) file.delete();
+}
