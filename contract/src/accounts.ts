@@ -89,6 +89,14 @@ export const accountRoutes = defineRoutes({
     access: 'user',
     response: done,
   },
+  revokeSession: {
+    method: 'POST',
+    path: '/auth/revoke',
+    summary: 'End a session by the SHA-256 of its token, in hex, after signing out offline',
+    access: 'anyone',
+    body: z.object({ tokenHash: z.string().regex(/^[\da-f]{64}$/) }),
+    response: done,
+  },
   readAccount: {
     method: 'GET',
     path: '/account',

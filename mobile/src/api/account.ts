@@ -1,7 +1,7 @@
 import { accountRoutes, type User } from '@marketplace/contract/accounts';
 import { QueryObserver, useQuery, type DefinedInitialDataOptions } from '@tanstack/react-query';
 import { setLanguage } from '../lib/i18n';
-import { endSession, startSession, useSession } from '../lib/session';
+import { startSession, useSession } from '../lib/session';
 import { queryClient, recordKey } from './cache';
 import { call } from './client';
 import { useWrite, type Write } from './hooks';
@@ -34,10 +34,4 @@ export function useSignIn(): Write<typeof accountRoutes.signIn> {
 
 export function useSignUp(): Write<typeof accountRoutes.signUp> {
   return useWrite(accountRoutes.signUp, { onSuccess: startSession, gcTime: 0 });
-}
-
-/** Signs out here at once, even offline, and tells the server if it can be reached. */
-export function signOut(): void {
-  call(accountRoutes.signOut, {}).catch(() => undefined);
-  endSession();
 }

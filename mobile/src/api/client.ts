@@ -87,6 +87,9 @@ export async function download<R extends Route & { download: string }>(
     sendJson(request, async (response) => {
       if (response.headers.get('content-type') !== route.download) return response.text();
       bytes = await response.arrayBuffer();
+      // When the connection breaks, Expo's `fetch` on Android gives what it has so far.
+      const isCutOff = bytes.byteLength < Number(response.headers.get('content-length'));
+      if (isCutOff) throw new Error('The download broke off');
       return 'null';
     }),
   );

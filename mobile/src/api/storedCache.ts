@@ -41,7 +41,8 @@ function snapshot(): DehydratedState {
 
 /**
  * Restores this person's reads before the first render, and keeps them on the device.
- * The returned function wipes them, there and in memory.
+ * The returned function wipes them, there and in memory. TanStack's persister would restore
+ * them only after that render, and dehydrate the whole cache at every change.
  */
 export function keepCacheStored(accountId: string): () => void {
   const storage = accountStorage(accountId);

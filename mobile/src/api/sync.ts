@@ -1,6 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
+import { forgetPdfs } from '../lib/handOverPdf';
 import { deviceLanguage, setLanguage } from '../lib/i18n';
-import { onForeground, online, watchOnline } from '../lib/online';
+import { onComeback, onForeground, online, watchOnline } from '../lib/online';
 import { runOutbox } from '../lib/outbox';
 import { forgetPrivateImages } from '../lib/privateImages';
 import { duringEachSession } from '../lib/session';
@@ -10,6 +11,7 @@ import { refresh, refreshRecord } from './cache';
 import { placeMessage, refreshConversation } from './chat';
 import { refreshNotifications } from './notifications';
 import { keepPushRegistered } from './push';
+import { finishSignOuts } from './signOut';
 import { keepCacheStored } from './storedCache';
 
 /** Keeps what the screens show in step with the server, for whoever is signed in. Call it once. */
@@ -17,6 +19,8 @@ export function startSync(): void {
   watchOnline();
   onlineManager.setEventListener((setOnline) => online.subscribe(setOnline));
   focusManager.setEventListener((onFocus) => onForeground(() => onFocus()));
+  finishSignOuts();
+  onComeback(finishSignOuts);
 
   onFrame('record.changed', refreshRecord);
   onFrame('notification.new', refreshNotifications);
@@ -42,6 +46,7 @@ export function startSync(): void {
       closeSocket();
       wipeCache();
       void forgetPrivateImages();
+      forgetPdfs();
       setLanguage(deviceLanguage());
     };
   });

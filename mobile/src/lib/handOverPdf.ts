@@ -12,3 +12,8 @@ export async function handOverPdf(name: string, bytes: ArrayBuffer): Promise<voi
     dialogTitle: name,
   });
 }
+
+/** Not sooner than the end of the session: the app that was handed one may read it much later. */
+export function forgetPdfs(): void {
+  for (const entry of Paths.cache.list()) if (entry.name.endsWith('.pdf')) entry.delete();
+}

@@ -6,3 +6,6 @@ export async function handOverPdf(name: string, bytes: ArrayBuffer): Promise<voi
   Object.assign(document.createElement('a'), { href, download: `${name}.pdf` }).click();
   setTimeout(() => URL.revokeObjectURL(href), keepAddressMs);
 }
+
+/** A download is the person's own file. */
+export function forgetPdfs(): void {}

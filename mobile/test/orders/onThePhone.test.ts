@@ -1,4 +1,5 @@
 import { orderRoutes } from '@marketplace/contract/orders';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import app from '../../app.json';
@@ -6,29 +7,17 @@ import { download } from '../../src/api/client';
 import { handOverPdf } from '../../src/lib/handOverPdf';
 import { visitPaymentPage } from '../../src/lib/paymentPage';
 
-const mockDisk = new Map<string, Uint8Array>();
-
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'file:///cache' },
-  File: function File(folder: string, name: string) {
-    const uri = `${folder}/${name}`;
-    return {
-      uri,
-      create(options?: { overwrite?: boolean }) {
-        if (mockDisk.has(uri) && !options?.overwrite) throw new Error('The file exists');
-      },
-      write: (bytes: Uint8Array) => mockDisk.set(uri, bytes),
-    };
-  },
-}));
 
-function receiptAnsweredWith(status: number, type: string, body: string) {
+function receiptAnsweredWith(status: number, type: string, body: string, length = body.length) {
   const bytes = Uint8Array.from(body, (letter) => letter.charCodeAt(0));
   const answer = {
     status,
-    headers: new Map([['content-type', type]]),
+    headers: new Map([
+      ['content-type', type],
+      ['content-length', String(length)],
+    ]),
     text: async () => body,
     arrayBuffer: async () => bytes.buffer,
   };
@@ -46,7 +35,7 @@ test('a receipt reaches the share sheet byte for byte, also the second time', as
   for (const content of ['%PDF-\xff', '%PDF-\x80']) {
     await handOverPdf('Receipt 1', await receiptAnsweredWith(200, 'application/pdf', content));
     const [uri, options] = jest.mocked(shareAsync).mock.lastCall!;
-    expect(String.fromCharCode(...mockDisk.get(uri)!)).toBe(content);
+    expect(String.fromCharCode(...(await new File(uri).bytes()))).toBe(content);
     expect(options).toMatchObject({ mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   }
 });
@@ -55,4 +44,10 @@ test("neither a refusal nor a Wi-Fi network's sign-in page is saved as a receipt
   const refusal = JSON.stringify({ code: 'orders.noReceipt', message: 'Not paid' });
   await expect(receiptAnsweredWith(409, 'application/json', refusal)).rejects.toThrow('Not paid');
   await expect(receiptAnsweredWith(200, 'text/html', '<html>')).rejects.toThrow('No answer came');
+});
+
+test('a receipt that Android hands over cut off is not saved', async () => {
+  await expect(receiptAnsweredWith(200, 'application/pdf', '%PDF-', 900)).rejects.toThrow(
+    'No answer came',
+  );
 });

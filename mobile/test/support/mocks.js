@@ -22,11 +22,13 @@ jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').Fla
 jest.mock('@expo/vector-icons/Ionicons', () => () => null);
 jest.mock('expo-crypto', () => ({
   getRandomValues: (bytes) => require('node:crypto').getRandomValues(bytes),
+  CryptoDigestAlgorithm: { SHA256: 'sha256' },
+  digestStringAsync: async (algorithm, text) => require('node:crypto').hash(algorithm, text),
 }));
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
   return {
-    getItem: (key) => keychain.get(key) ?? null,
+    getItem: jest.fn((key) => keychain.get(key) ?? null),
     setItem: jest.fn((key, value) => void keychain.set(key, value)),
     AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlock',
     deleteItemAsync: async (key) => void keychain.delete(key),

@@ -1,5 +1,6 @@
 import { sessionEndedCloseCode } from '@marketplace/contract/socket';
 import { eq, sql } from 'drizzle-orm';
+import { hash } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { sessions } from '../../src/db/schema/accounts';
 import { apiClient } from '../support/client';
@@ -78,6 +79,20 @@ test('signing out ends only that session, and a session expires', async () => {
     .set({ expiresAt: sql`now() - interval '1 second'` })
     .where(eq(sessions.userId, person.id));
   expect(await person.attempt('readAccount')).toMatchObject({ status: 401 });
+});
+
+test('a token’s hash ends its session, as often as it is sent, and opens nothing', async () => {
+  const person = await signUp(server);
+  const { token } = await visitor.call('signIn', { body: { email: person.email, password } });
+  const tokenHash = hash('sha256', token);
+  const statusWith = async (bearer: string) =>
+    (await apiClient(server.url, bearer).attempt('readAccount')).status;
+  expect([await statusWith(token), await statusWith(tokenHash)]).toEqual([200, 401]);
+
+  const revoke = () => visitor.attempt('revokeSession', { body: { tokenHash } });
+  expect(await statusesOf(2, revoke)).toEqual([200, 200]);
+  expect(await statusWith(token)).toBe(401);
+  expect(await person.attempt('readAccount')).toEqual({ status: 200 });
 });
 
 test('the language is kept on the account, and reaches its other devices', async () => {

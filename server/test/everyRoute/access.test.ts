@@ -21,6 +21,7 @@ const openToAnyone = [
   'requestPasswordReset',
   'resetPassword',
   'returnFromProvider',
+  'revokeSession',
   'signIn',
   'signUp',
 ];

@@ -59,6 +59,7 @@ export async function buildWorld(server: TestServer) {
   };
   /** Fields of a request for which not just any value will do. */
   const fields = {
+    tokenHash: '0'.repeat(64),
     ...aboutOffer,
     answer: 'c3RhdGU9eA',
     conversationId: conversation.id,

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { signOut, useAccount } from '../../api/account';
+import { useAccount } from '../../api/account';
+import { signOut } from '../../api/signOut';
 import { useOfferCounts } from '../../api/offers';
 import { ProfileHead } from '../../components/profile/ProfileHead';
 import { ProfileLink, ProfileLinks } from '../../components/profile/ProfileLinks';
@@ -54,7 +55,11 @@ export default function ProfileScreen(): ReactNode {
           label={t('support.title')}
           onPress={() => navigate('Support')}
         />
-        <ProfileLink icon="log-out-outline" label={t('profile.signOut')} onPress={signOut} />
+        <ProfileLink
+          icon="log-out-outline"
+          label={t('profile.signOut')}
+          onPress={() => void signOut()}
+        />
       </ProfileLinks>
     </Screen>
   );

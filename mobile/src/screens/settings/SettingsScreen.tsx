@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { signOut, useAccount } from '../../api/account';
+import { useAccount } from '../../api/account';
+import { signOut } from '../../api/signOut';
 import { PushToggleList } from '../../components/notifications/PushToggleList';
 import { LanguageChoice } from '../../components/settings/LanguageChoice';
 import { NameSheet } from '../../components/settings/NameSheet';
@@ -46,7 +47,7 @@ export default function SettingsScreen(): ReactNode {
           onPress={() => navigate('DeleteAccount')}
         />
       </Stack>
-      <Button kind="outline" label={t('profile.signOut')} onPress={signOut} />
+      <Button kind="outline" label={t('profile.signOut')} onPress={() => void signOut()} />
       {isRenaming && <NameSheet displayName={displayName} onClose={() => setRenaming(false)} />}
     </Screen>
   );

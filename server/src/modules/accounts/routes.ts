@@ -63,6 +63,13 @@ export const accountHandlers: Handlers<typeof accountRoutes> = {
       return { ok: true } as const;
     }),
 
+  revokeSession: ({ body: { tokenHash }, commit }) =>
+    commit(async (tx) => {
+      const asStored = Buffer.from(tokenHash, 'hex').toString('base64url');
+      await endSessions(tx, eq(sessions.tokenHash, asStored));
+      return { ok: true } as const;
+    }),
+
   readAccount: ({ caller }, context) => readUser(context, caller.userId),
 
   updateAccount: ({ caller: { userId }, body, commit }) =>
