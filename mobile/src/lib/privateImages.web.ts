@@ -1,6 +1,6 @@
 import { thumbnailWidths } from '@marketplace/contract/media';
 import type { ImageSource } from 'expo-image';
-import { clear, createStore, get, getMany, set } from 'idb-keyval';
+import { clear, createStore, delMany, entries, get, getMany, set } from 'idb-keyval';
 import { useEffect, useState } from 'react';
 import { imageUrl } from './imageUrl';
 import { useOnline } from './online';
@@ -9,6 +9,30 @@ import { authorization, session } from './session';
 // The server marks private photos `no-store`, so this is the browser's only copy.
 const kept = createStore('private-images', 'images');
 const widthsLargestFirst = [undefined, ...[...thumbnailWidths].reverse()];
+const room = { images: 500, bytes: 50_000_000 };
+let tidying: ReturnType<typeof setTimeout> | undefined;
+
+async function dropOldest(): Promise<void> {
+  tidying = undefined;
+  const keptAt = (image: Blob): number => (image instanceof File ? image.lastModified : 0);
+  const all = await entries<string, Blob>(kept);
+  const newestFirst = all.sort(([, a], [, b]) => keptAt(b) - keptAt(a));
+  let bytes = 0;
+  const surplus = newestFirst.filter(
+    ([, { size }], place) => (bytes += size) > room.bytes || place >= room.images,
+  );
+  await delMany(
+    surplus.map(([name]) => name),
+    kept,
+  );
+}
+
+/** A full disk costs only the offline copy. */
+function keep(name: string, image: Blob): void {
+  // Unlike a blob, a file knows when it was made.
+  set(name, new File([image], name, { type: image.type }), kept).catch(() => undefined);
+  tidying ??= setTimeout(() => dropOldest().catch(() => undefined), 1000);
+}
 
 async function loadImage(
   key: string,
@@ -23,8 +47,7 @@ async function loadImage(
     const response = await fetch(imageUrl(key, width), { headers: authorization(), signal });
     if (!response.ok) return undefined;
     const image = await response.blob();
-    // A full disk costs only the offline copy.
-    if (session.get() === owner) set(keptAs(width), image, kept).catch(() => undefined);
+    if (session.get() === owner) keep(keptAs(width), image);
     return image;
   } catch {
     // Offline, another size is better than none.
