@@ -11,7 +11,14 @@ const key = 'token';
 const readableWhileLocked = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const tokenStore = {
-  read: (): string | undefined => getItem(key) ?? undefined,
+  read(): string | undefined {
+    try {
+      return getItem(key) ?? undefined;
+    } catch {
+      // Android throws when its key store is damaged. That must cost a sign-in, not every launch.
+      return undefined;
+    }
+  },
   write: (token: string): void => setItem(key, token, readableWhileLocked),
   erase: (): void => void deleteItemAsync(key),
 };

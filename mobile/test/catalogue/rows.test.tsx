@@ -3,6 +3,7 @@ import type { SellingStore } from '@marketplace/contract/products';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
+import { Dimensions } from 'react-native';
 import { queryClient } from '../../src/api/cache';
 import { call } from '../../src/api/client';
 import { Thumbnail } from '../../src/components/ui/RemotePhoto';
@@ -89,6 +90,9 @@ test('a swipe removes a wishlist row at once, and a failure brings it back', asy
     product: { id, title: id, cover: cover(id), priceCents: 1000, stock: 1, active: true },
   }));
   const calls = await show(<WishlistScreen />, { items, nextCursor: null });
+
+  const [{ props: drag }] = screen.UNSAFE_getAllByProps({ touchAction: 'pan-y' });
+  expect(drag.gesture.config.activeOffsetXEnd).toBeGreaterThan(Dimensions.get('window').width);
 
   fireEvent(screen.getByText('three'), 'swipeableOpen');
   await waitFor(() => expect(screen.queryByText('three')).toBeNull(), patiently);

@@ -1,5 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import app from '../../app.json';
 import { askPushPermission, keepPushRegistered, pushGateway } from '../../src/api/push';
 import { online } from '../../src/lib/online';
 import { pushReceiver } from '../../src/lib/push/receiver';
@@ -52,6 +53,14 @@ test('nothing is asked or registered at launch, and the token follows a yes', as
   expect(server.mock.calls[0][0]).toMatch(/\/api\/push\/device$/);
   expect(registered()).toEqual([{ platform: Platform.OS, token: 'first' }]);
   stop();
+});
+
+test('a push that names no channel comes on the one that the app opens', async () => {
+  await pushReceiver.askPermission();
+  const [, { defaultChannel }] = app.expo.plugins.find(([name]) => name === 'expo-notifications');
+  expect(system.setNotificationChannelAsync.mock.calls.map(([id]) => id)).toEqual(
+    Platform.OS === 'android' ? [defaultChannel] : [],
+  );
 });
 
 test('a refusal that cannot be asked again counts as denied, and gives no token', async () => {

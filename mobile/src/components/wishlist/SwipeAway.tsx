@@ -4,6 +4,8 @@ import { Bin } from './Bin';
 import type { SwipeAwayProps } from './swipeAwayProps';
 
 const renderBin = (): ReactNode => <Bin width="50%" />;
+// The row would otherwise take that drag too, and do nothing with it. On iOS it means "back".
+const neverToTheRight = 100_000;
 
 export function SwipeAway({ enabled, onAway, children }: SwipeAwayProps): ReactNode {
   const swipeable = useRef<SwipeableMethods>(null);
@@ -13,6 +15,7 @@ export function SwipeAway({ enabled, onAway, children }: SwipeAwayProps): ReactN
       enabled={enabled}
       renderRightActions={renderBin}
       overshootRight={false}
+      dragOffsetFromLeftEdge={neverToTheRight}
       onSwipeableOpen={() => {
         onAway();
         // The list reuses the row, for another product or for this one if the server refuses.
