@@ -20,7 +20,8 @@ const verbatim = { autoCapitalize: 'none', autoCorrect: false } as const;
 /** The keypad and the autofill that suit each kind of text. */
 const keypads = {
   text: {},
-  multiline: { multiline: true },
+  // iOS lifts a field above the keyboard only if the field does not scroll. This one grows.
+  multiline: { multiline: true, scrollEnabled: false },
   /** Starts as one line and grows. */
   message: { multiline: true },
   name: { autoComplete: 'name', autoCapitalize: 'words' },
