@@ -2,7 +2,7 @@ import type { TimelineEntry } from '@marketplace/contract/flow';
 import { sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { history } from '../db/schema/history';
-import { given, prepared, subquery } from '../db/statements';
+import { given, isoText, prepared, subquery } from '../db/statements';
 import type { Transaction } from './transaction';
 
 const insertEntry = prepared((db) =>
@@ -33,7 +33,7 @@ export function timelineOf<Move extends string, Role extends string>(
       'by', ${history.by},
       'priceCents', ${history.priceCents},
       'note', ${history.note},
-      'createdAt', to_char(${history.createdAt} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+      'createdAt', ${isoText(history.createdAt)}
     ) order by ${history.sequence}), '[]')
     from ${history} where ${history.recordId} = ${recordId}`);
 }

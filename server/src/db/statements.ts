@@ -1,4 +1,5 @@
 import { sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Queries } from './database';
 
 export interface Preparable<Row> {
@@ -43,6 +44,11 @@ export const given = sql.placeholder;
 /** Nesting keeps Drizzle from dropping table names, which a correlated subquery needs. */
 export function subquery<Value>(query: SQL): SQL<Value> {
   return sql<Value>`(${query})`;
+}
+
+/** A moment as the contract's ISO string, written by the database: inside JSON, or to spare Node. */
+export function isoText(column: PgColumn): SQL<string> {
+  return sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
 
 /** The database's clock, moved by this many seconds. */

@@ -5,7 +5,7 @@ import type { Context } from '../../core/context';
 import { found } from '../../core/refusal';
 import { products, wishlistItems } from '../../db/schema/catalogue';
 import { stores } from '../../db/schema/stores';
-import { given, prepared } from '../../db/statements';
+import { given, isoText, prepared } from '../../db/statements';
 import { storeSummaryColumns } from '../stores/stores';
 
 /** Written without parameters, so that a prepared statement can use the partial indexes. */
@@ -22,8 +22,8 @@ export const summaryColumns = {
   stock: products.stock,
   photos: products.photos,
   active: products.active,
-  createdAt: products.createdAt,
-  updatedAt: products.updatedAt,
+  createdAt: isoText(products.createdAt),
+  updatedAt: isoText(products.updatedAt),
 };
 export type SummaryRow = Pick<typeof products.$inferSelect, keyof typeof summaryColumns>;
 
