@@ -12,6 +12,8 @@ interface Visit {
   colorScheme?: 'light' | 'dark';
   viewport?: { width: number; height: number };
   timezoneId?: string;
+  /** A browser with a touch screen also offers the camera. */
+  hasTouch?: boolean;
 }
 
 interface Fixtures {

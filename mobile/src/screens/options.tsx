@@ -26,15 +26,20 @@ export function titleOf({ title, headerTitle }: TitleOptions, { t }: Locale): st
 
 type Filled<Name> = Name extends `${infer Base}-outline` ? Base & IconName : never;
 
+interface TabCount {
+  useCount: () => number;
+  /** Says what is counted. */
+  spoken: TextKey;
+}
+
 /** A tab's options. Its icon is an outline that fills when the tab is active. */
 export function tabbed(
   label: TextKey,
   icon: Filled<IconName>,
-  title: TextKey = label,
-  useCount?: () => number,
+  count?: TabCount,
 ): BottomTabNavigationOptions {
   return {
-    title,
+    title: label,
     tabBarIcon: ({ focused }) => (
       <>
         <Icon
@@ -42,21 +47,35 @@ export function tabbed(
           size={26}
           color={focused ? 'text' : 'muted'}
         />
-        {useCount && <TabCount useCount={useCount} />}
+        {count && <ShownCount {...count} />}
       </>
     ),
-    tabBarLabel: ({ focused }) => <TabLabel label={label} focused={focused} />,
+    tabBarLabel: ({ focused }) => (
+      <>
+        <TabLabel label={label} focused={focused} />
+        {count && <SpokenCount {...count} />}
+      </>
+    ),
   };
 }
 
 const aroundIcon = { position: 'absolute', top: -4, right: -8, width: 56 } as const;
 
-function TabCount({ useCount }: { useCount: () => number }): ReactNode {
+function ShownCount({ useCount }: TabCount): ReactNode {
   return (
     <View style={aroundIcon}>
       <CornerCount count={useCount()} />
     </View>
   );
+}
+
+const unseen = { position: 'absolute', width: 1, height: 1 } as const;
+
+/** Apart from the icon, which the tab bar draws twice. */
+function SpokenCount({ useCount, spoken }: TabCount): ReactNode {
+  const { t } = useLocale();
+  const count = useCount();
+  return count > 0 && <View role="img" aria-label={t(spoken, { count })} style={unseen} />;
 }
 
 // A fifth of a phone's width, less the tab's padding, is too narrow for "Nachrichten", and

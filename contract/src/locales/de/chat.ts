@@ -42,4 +42,6 @@ export default {
   },
   removePhoto: 'Foto entfernen',
   enlargePhoto: 'Foto vergrößern',
+  unreadChats_one: '{{count}} ungelesener Chat',
+  unreadChats_other: '{{count}} ungelesene Chats',
 } satisfies Texts['chat'];

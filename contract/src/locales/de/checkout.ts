@@ -18,4 +18,6 @@ export default {
   leftOut: 'Nicht verfügbar, daher nicht Teil der Bestellung',
   severalOrders: 'Eine Zahlung, {{orders}} Bestellungen: eine pro Geschäft.',
   seeOrders: 'Falls Sie gerade bezahlt haben, finden Sie den Kauf in Ihren Bestellungen.',
+  items_one: '{{count}} Artikel',
+  items_other: '{{count}} Artikel',
 } satisfies Texts['checkout'];

@@ -39,4 +39,6 @@ export default {
   },
   removePhoto: 'Remove the photo',
   enlargePhoto: 'Enlarge the photo',
+  unreadChats_one: '{{count}} unread chat',
+  unreadChats_other: '{{count}} unread chats',
 };

@@ -16,4 +16,6 @@ export default {
   leftOut: 'Unavailable, so not part of this order',
   severalOrders: 'One payment, {{orders}} orders: each store ships its own.',
   seeOrders: 'If you have just paid, you’ll find it in your orders.',
+  items_one: '{{count}} item',
+  items_other: '{{count}} items',
 };

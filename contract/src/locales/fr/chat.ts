@@ -41,4 +41,6 @@ export default {
   },
   removePhoto: 'Retirer la photo',
   enlargePhoto: 'Agrandir la photo',
+  unreadChats_one: '{{count}} discussion non lue',
+  unreadChats_other: '{{count}} discussions non lues',
 } satisfies Texts['chat'];

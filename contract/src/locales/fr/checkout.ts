@@ -18,4 +18,6 @@ export default {
   leftOut: 'Indisponible, donc hors de cette commande',
   severalOrders: 'Un paiement, {{orders}} commandes : une par boutique.',
   seeOrders: 'Si vous venez de payer, retrouvez votre achat dans vos commandes.',
+  items_one: '{{count}} article',
+  items_other: '{{count}} articles',
 } satisfies Texts['checkout'];

@@ -31,7 +31,7 @@ export default {
   send: 'Versturen',
   sending: 'Versturen…',
   notSent: 'Niet verstuurd.',
-  sendsOnReturn: 'Het gaat weg zodra er weer verbinding is.',
+  sendsOnReturn: 'Het wordt verstuurd zodra er weer verbinding is.',
   discard: 'Weggooien',
   connecting: 'Verbinden…',
   offline: 'Je kunt weer versturen zodra je online bent.',
@@ -41,4 +41,6 @@ export default {
   },
   removePhoto: 'Foto verwijderen',
   enlargePhoto: 'Foto vergroten',
+  unreadChats_one: '{{count}} ongelezen chat',
+  unreadChats_other: '{{count}} ongelezen chats',
 } satisfies Texts['chat'];

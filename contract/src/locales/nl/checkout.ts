@@ -18,4 +18,6 @@ export default {
   leftOut: 'Niet beschikbaar, dus geen deel van deze bestelling',
   severalOrders: 'Eén betaling, {{orders}} bestellingen: één per winkel.',
   seeOrders: 'Heb je net betaald? Dan staat je aankoop bij je bestellingen.',
+  items_one: '{{count}} artikel',
+  items_other: '{{count}} artikelen',
 } satisfies Texts['checkout'];

@@ -68,7 +68,7 @@ export function FormScreen({
   );
 }
 
-/** It gives way to the keyboard, which leaves a small phone little room for the fields. */
+/** It gives way to the keyboard and to the offline notice, which leave the fields little room. */
 function Footnote({ children }: { children: string }): ReactNode {
   const [typing, setTyping] = useState(false);
   useEffect(() => {
@@ -76,7 +76,7 @@ function Footnote({ children }: { children: string }): ReactNode {
     const hidden = Keyboard.addListener('keyboardDidHide', () => setTyping(false));
     return () => [shown, hidden].forEach((listener) => listener.remove());
   }, []);
-  if (typing) return null;
+  if (!useOnline() || typing) return null;
   return (
     <AppText size="small" color="muted" centered>
       {children}

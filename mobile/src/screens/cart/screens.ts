@@ -5,5 +5,5 @@ import { tabbed } from '../options';
 export const cartTab = {
   screen: lazyScreen(() => import('./CartScreen')),
   linking: 'cart',
-  options: tabbed('cart.title', 'cart', 'cart.title', useCartCount),
+  options: tabbed('cart.title', 'cart', { useCount: useCartCount, spoken: 'checkout.items' }),
 };

@@ -5,7 +5,10 @@ import { tabbed, titled } from '../options';
 export const messagesTab = {
   screen: lazyScreen(() => import('./MessagesScreen')),
   linking: 'messages',
-  options: tabbed('chat.title', 'chatbubbles', 'chat.title', useUnreadConversations),
+  options: tabbed('chat.title', 'chatbubbles', {
+    useCount: useUnreadConversations,
+    spoken: 'chat.unreadChats',
+  }),
 };
 
 export const chatScreens = {
