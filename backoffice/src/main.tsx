@@ -7,6 +7,7 @@ import { BackOffice } from './BackOffice';
 import './styles/theme.css';
 import './styles/layout.css';
 import './styles/controls.css';
+import './styles/tables.css';
 
 createRoot(document.getElementById('root')!).render(
   <StrictMode>

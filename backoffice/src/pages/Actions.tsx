@@ -2,10 +2,9 @@ import { adminRoutes, type AdminActionKind } from '@marketplace/contract/admin';
 import type { ReactNode } from 'react';
 import { Link } from 'wouter';
 import { useList } from '../api/queries';
-import { euros } from '../ui/format';
 import { Page } from '../ui/Page';
 import { PagedTable } from '../ui/PagedTable';
-import { Moment, PersonLink } from '../ui/Values';
+import { Amount, Moment, PersonLink } from '../ui/Values';
 
 const deeds: Record<AdminActionKind, string> = {
   verify_store: 'Verified a store',
@@ -54,7 +53,7 @@ export function Actions(): ReactNode {
             </>
           ),
           Person: ({ user }) => user && <PersonLink person={user} />,
-          Amount: ({ amountCents }) => amountCents !== null && euros(amountCents),
+          Amount: ({ amountCents }) => amountCents !== null && <Amount cents={amountCents} />,
         }}
       />
     </Page>

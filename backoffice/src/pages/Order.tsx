@@ -8,7 +8,7 @@ import { call } from '../api/client';
 import { useRecord } from '../api/queries';
 import { ActionDialog, reasonForBothParties } from '../ui/ActionDialog';
 import { asLabel, euros } from '../ui/format';
-import { Loaded, Page } from '../ui/Page';
+import { Page, RecordPage } from '../ui/Page';
 import { Facts, Moment } from '../ui/Values';
 import { orderState } from './Orders';
 
@@ -69,7 +69,7 @@ function Remedies({ order }: { order: OrderRecord }): ReactNode {
 export function Order({ id }: { id: string }): ReactNode {
   const record = useRecord(adminDealRoutes.readAnyOrder, { params: { id } });
   return (
-    <Loaded query={record}>
+    <RecordPage kind="Order" query={record}>
       {(order) => (
         <Page title={`Order ${order.number}`} action={<Remedies order={order} />}>
           <Facts
@@ -110,6 +110,6 @@ export function Order({ id }: { id: string }): ReactNode {
           </ol>
         </Page>
       )}
-    </Loaded>
+    </RecordPage>
   );
 }

@@ -5,10 +5,10 @@ import type { ReactNode } from 'react';
 import { Link } from 'wouter';
 import { useList } from '../api/queries';
 import { useSearchBox, useStatusChips } from '../ui/filters';
-import { asLabel, euros } from '../ui/format';
+import { asLabel } from '../ui/format';
 import { Page } from '../ui/Page';
 import { PagedTable } from '../ui/PagedTable';
-import { Moment } from '../ui/Values';
+import { Amount, Moment } from '../ui/Values';
 
 export function orderState({ status, refundPending }: OrderSummary): string {
   return asLabel(status) + (refundPending ? ', refund under way' : '');
@@ -40,7 +40,7 @@ export function Orders(): ReactNode {
           Buyer: ({ buyerId, buyerName }) => <Link href={`/people/${buyerId}`}>{buyerName}</Link>,
           Store: ({ store }) => store.name,
           Status: orderState,
-          Total: ({ totalCents }) => euros(totalCents),
+          Total: ({ totalCents }) => <Amount cents={totalCents} />,
         }}
       />
     </Page>

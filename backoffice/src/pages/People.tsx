@@ -2,10 +2,9 @@ import { adminRoutes } from '@marketplace/contract/admin';
 import type { ReactNode } from 'react';
 import { useList } from '../api/queries';
 import { useSearchBox } from '../ui/filters';
-import { euros } from '../ui/format';
 import { Page } from '../ui/Page';
 import { PagedTable } from '../ui/PagedTable';
-import { Moment, PersonLink } from '../ui/Values';
+import { Amount, Moment, PersonLink } from '../ui/Values';
 
 export function People(): ReactNode {
   const [q, searchBox] = useSearchBox('Email or name');
@@ -20,7 +19,7 @@ export function People(): ReactNode {
           Person: (person) => <PersonLink person={person} />,
           Store: ({ storeName }) => storeName,
           Joined: ({ createdAt }) => <Moment at={createdAt} />,
-          Balance: ({ walletBalanceCents }) => euros(walletBalanceCents),
+          Balance: ({ walletBalanceCents }) => <Amount cents={walletBalanceCents} />,
         }}
       />
     </Page>

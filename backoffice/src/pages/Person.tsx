@@ -9,9 +9,9 @@ import { call } from '../api/client';
 import { useList, useRecord } from '../api/queries';
 import { ActionDialog } from '../ui/ActionDialog';
 import { asLabel, euros, typedCents } from '../ui/format';
-import { Loaded, Page } from '../ui/Page';
+import { Page, RecordPage } from '../ui/Page';
 import { PagedTable } from '../ui/PagedTable';
-import { Facts, Moment } from '../ui/Values';
+import { Amount, Facts, Moment } from '../ui/Values';
 
 // The button gives the sign, so a forgotten minus cannot pay someone who is cashing out.
 const directions = [
@@ -53,7 +53,7 @@ export function Person({ id }: { id: string }): ReactNode {
   const record = useRecord(adminRoutes.readPerson, { params });
   const transactions = useList(adminRoutes.listPersonsTransactions, { params, query: {} });
   return (
-    <Loaded query={record}>
+    <RecordPage kind="Person" query={record}>
       {(person) => (
         <Page
           title={person.displayName}
@@ -77,11 +77,11 @@ export function Person({ id }: { id: string }): ReactNode {
               When: ({ createdAt }) => <Moment at={createdAt} />,
               Kind: ({ reason }) => asLabel(reason),
               Reason: ({ note }) => note,
-              Amount: ({ amountCents }) => euros(amountCents),
+              Amount: ({ amountCents }) => <Amount cents={amountCents} />,
             }}
           />
         </Page>
       )}
-    </Loaded>
+    </RecordPage>
   );
 }

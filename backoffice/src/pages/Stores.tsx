@@ -55,7 +55,7 @@ function Decisions({ store: { id, name, status } }: { store: ReviewedStore }): R
           send={(body) => call(adminRoutes.suspendStore, { params, body })}
           done={`${name} is suspended.`}
         >
-          It and its products are hidden, and its open offers can’t be accepted or countered.
+          The store and its products are hidden, and its open offers can’t be accepted or countered.
           Verifying it undoes this.
         </ActionDialog>
       )}

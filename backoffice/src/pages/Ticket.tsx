@@ -6,7 +6,7 @@ import { useRecord } from '../api/queries';
 import { ActionDialog } from '../ui/ActionDialog';
 import { ActionForm } from '../ui/ActionForm';
 import { asLabel } from '../ui/format';
-import { Loaded, Page } from '../ui/Page';
+import { Page, RecordPage } from '../ui/Page';
 import { Facts, Moment, PersonLink } from '../ui/Values';
 
 function Thread({ ticket }: { ticket: HandledTicket }): ReactNode {
@@ -39,7 +39,7 @@ export function Ticket({ id }: { id: string }): ReactNode {
     </ActionDialog>
   );
   return (
-    <Loaded query={record}>
+    <RecordPage kind="Ticket" query={record}>
       {(ticket) => (
         <Page title={ticket.subject} action={ticket.status !== 'closed' && closing}>
           <Facts
@@ -60,6 +60,6 @@ export function Ticket({ id }: { id: string }): ReactNode {
           )}
         </Page>
       )}
-    </Loaded>
+    </RecordPage>
   );
 }

@@ -84,12 +84,14 @@ label {
 .search input {
   padding: 0 16px;
   border-radius: var(--pill);
+  text-overflow: ellipsis;
 }
 
 dialog[open] {
   display: grid;
   gap: 16px;
   width: 30rem;
+  max-width: calc(100% - 32px);
   padding: 24px;
   border: 1px solid var(--border);
   border-radius: var(--radius);

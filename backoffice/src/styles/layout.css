@@ -43,12 +43,12 @@ nav a {
   text-decoration: none;
 }
 
-nav a:hover,
-nav a[aria-current='page'] {
-  background: var(--background);
+nav a:hover {
+  text-decoration: underline;
 }
 
 nav a[aria-current='page'] {
+  background: var(--background);
   font-weight: 600;
 }
 
@@ -161,54 +161,12 @@ main {
   background: none;
 }
 
-table {
-  width: 100%;
-  border-collapse: collapse;
-}
-
-dt,
-th {
+dt {
   font-size: 0.875rem;
-  font-weight: 400;
   color: var(--muted);
 }
 
-tr {
-  border-bottom: 1px solid var(--border);
-}
-
-th,
-td {
-  padding: 12px 16px 12px 0;
-  text-align: left;
-  vertical-align: top;
-  font-variant-numeric: tabular-nums;
-}
-
-@media (width >= 1024px) {
-  td > .row {
-    flex-wrap: nowrap;
-  }
-
-  .store {
-    min-width: 15rem;
-  }
-
-  td:has(> a) {
-    min-width: 8rem;
-  }
-
-  td > time {
-    white-space: nowrap;
-  }
-
-  td:last-child,
-  th {
-    overflow-wrap: break-word;
-  }
-}
-
-@media (width < 1024px) {
+@media (width < 64em) {
   .shell {
     display: block;
   }
@@ -233,28 +191,8 @@ td {
   }
 }
 
-/* On a phone, each row becomes a stack of labelled values. */
-@media (width < 768px) {
-  thead,
-  td:empty,
+@media (width < 48em) {
   .account small {
     display: none;
-  }
-
-  tr {
-    display: grid;
-    gap: 8px;
-    padding: 16px 0;
-  }
-
-  td {
-    padding: 0;
-  }
-
-  td:not(:first-child)::before {
-    display: block;
-    font-size: 0.875rem;
-    color: var(--muted);
-    content: attr(data-heading);
   }
 }

@@ -95,6 +95,7 @@ small,
 }
 
 .problem {
+  font-size: 0.875rem;
   color: var(--danger);
 }
 

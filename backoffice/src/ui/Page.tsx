@@ -46,3 +46,12 @@ export function Loaded<Data>({ query, children }: LoadedProps<Data>): ReactNode 
     </>
   );
 }
+
+/** The page of one record, which goes by its `kind` until the record has come. */
+export function RecordPage<Data>({
+  kind,
+  ...props
+}: LoadedProps<Data> & { kind: string }): ReactNode {
+  const loaded = <Loaded {...props} />;
+  return props.query.data === undefined ? <Page title={kind}>{loaded}</Page> : loaded;
+}
