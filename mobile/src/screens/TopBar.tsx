@@ -56,7 +56,7 @@ const styles = StyleSheet.create((theme, runtime) => ({
     paddingRight: runtime.insets.right,
     backgroundColor: theme.colors.background,
   }),
-  row: { minHeight: 56, paddingHorizontal: theme.space.sm },
+  row: { minHeight: 56, paddingVertical: theme.space.xs, paddingHorizontal: theme.space.sm },
   logo: { paddingHorizontal: theme.space.sm },
   title: { flex: 1 },
 }));

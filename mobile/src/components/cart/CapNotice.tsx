@@ -11,7 +11,9 @@ export function CapNotice({ cappedAt }: { cappedAt: number | null | undefined })
   return (
     <Row role="alert" aria-live="polite">
       <Icon name="information-circle" size={20} color="tint" />
-      <AppText size="small">{t('cart.capped', { stock: cappedAt })}</AppText>
+      <AppText size="small" maxFontSizeMultiplier={1.5}>
+        {t('cart.capped', { stock: cappedAt })}
+      </AppText>
     </Row>
   );
 }

@@ -51,18 +51,20 @@ export function ProductDetail({ product }: { product: Product }): ReactNode {
       <DealLayout
         picture={photos.length > 0 ? <Gallery isPublic photos={photos} /> : <Cover photo={null} />}
       >
-        <Row spread>
-          <Stack fill gap="xs">
-            <Heading size="title">{title}</Heading>
-            <AppText size="heading" bold>
-              {euros(product.priceCents)}
-            </AppText>
-            <AppText size="small" color={stock > 0 ? 'success' : 'danger'}>
-              {stock > 0 ? t('products.inStock', { stock }) : t('products.soldOut')}
-            </AppText>
-          </Stack>
-          {!isOwn && <Heart product={product} />}
-        </Row>
+        <Stack gap="xs">
+          <Heading size="title">{title}</Heading>
+          <Row>
+            <Stack fill gap="xs">
+              <AppText size="heading" bold>
+                {euros(product.priceCents)}
+              </AppText>
+              <AppText size="small" color={stock > 0 ? 'success' : 'danger'}>
+                {stock > 0 ? t('products.inStock', { stock }) : t('products.soldOut')}
+              </AppText>
+            </Stack>
+            {!isOwn && <Heart product={product} />}
+          </Row>
+        </Stack>
         {description !== '' && (
           <FactsBox title={t('products.description')}>
             <AppText selectable>{description}</AppText>

@@ -25,20 +25,12 @@ function TileAction({ product }: { product: ProductSummary }): ReactNode {
     const edit = (): void => navigation.navigate('EditProduct', { id });
     return <Button compact kind="outline" label={t('products.edit')} onPress={edit} />;
   }
-  if (product.stock === 0) {
-    return (
-      <View style={styles.soldOut}>
-        <AppText size="small" bold centered color="muted">
-          {t('products.soldOut')}
-        </AppText>
-      </View>
-    );
-  }
+  const soldOut = product.stock === 0;
   return (
     <Button
       compact
-      label={t('cart.add')}
-      disabled={!isOnline}
+      label={t(soldOut ? 'products.soldOut' : 'cart.add')}
+      disabled={soldOut || !isOnline}
       // A list reuses this button for other products as it scrolls.
       busy={put.isPending && put.variables.productId === id}
       onPress={() =>
@@ -76,10 +68,4 @@ export const ProductTile = memo(function ProductTile({
 const styles = StyleSheet.create((theme) => ({
   tile: { gap: theme.space.sm, paddingHorizontal: theme.space.xs, paddingBottom: theme.space.xl },
   title: { marginTop: theme.space.sm },
-  soldOut: {
-    justifyContent: 'center',
-    minHeight: theme.size.target,
-    borderRadius: theme.radius.control,
-    backgroundColor: theme.colors.surface,
-  },
 }));

@@ -16,7 +16,7 @@ export function ProfileHead({ account }: { account: User }): ReactNode {
         <Heading size="title" centered>
           {account.displayName}
         </Heading>
-        <AppText color="muted" centered>
+        <AppText size="small" color="muted" centered>
           {account.email}
         </AppText>
       </Stack>

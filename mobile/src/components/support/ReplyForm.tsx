@@ -35,8 +35,7 @@ export function ReplyForm({ ticket: { id, subject, status } }: { ticket: Ticket 
           {(field) => (
             <TextField
               hideLabel
-              kind="multiline"
-              numberOfLines={3}
+              kind="message"
               label={t('support.reply')}
               placeholder={t('support.reply')}
               {...bind(field)}

@@ -51,8 +51,8 @@ const styles = StyleSheet.create((theme) => ({
     fontFamily: bold ? theme.fonts.bold : theme.fonts.regular,
     textAlign: centered ? 'center' : undefined,
     flexShrink: 1,
-    // Centred, a long word would otherwise widen its box instead of breaking.
-    _web: { maxWidth: '100%' },
+    // As on a phone, a long word breaks instead of widening its box.
+    _web: { minWidth: 0, maxWidth: '100%' },
   }),
   sized: (fontSize: number, mostGrowth: number) => {
     const lineHeight = Math.round(fontSize * 1.35);

@@ -15,6 +15,8 @@ const looks = {
   link: { ink: 'tint' },
 } satisfies Record<string, Look>;
 
+const disabledLook: Look = { fill: 'surface', edge: 'surface', ink: 'muted' };
+
 interface Look {
   fill?: Color;
   edge?: Color;
@@ -44,13 +46,13 @@ export function Button({
   style,
   ...props
 }: ButtonProps): ReactNode {
-  const { fill, edge, ink }: Look = looks[kind];
+  const { fill, edge, ink }: Look = props.disabled ? disabledLook : looks[kind];
   return (
     <Touchable
       {...props}
       aria-busy={busy}
       onPress={() => busy || onPress()}
-      style={[styles.button(fill, edge, compact), style]}
+      style={[styles.button(fill, edge, compact), props.disabled && styles.legible, style]}
     >
       {busy ? (
         <View aria-hidden>
@@ -95,5 +97,7 @@ const styles = StyleSheet.create((theme) => ({
     borderColor: edge ? theme.colors[edge] : 'transparent',
     backgroundColor: fill ? theme.colors[fill] : 'transparent',
   }),
+  // Not faded, because its label may be the only word of why, as "Sold out" is.
+  legible: { opacity: 1 },
   iconButton: { alignItems: 'center', justifyContent: 'center', borderRadius: theme.radius.pill },
 }));

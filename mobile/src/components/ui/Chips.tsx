@@ -33,7 +33,7 @@ export function Chip({
         onPress();
       }}
     >
-      {icon && <Icon name={icon} size={18} color={ink} />}
+      {icon && <Icon name={icon} size={16} color={ink} />}
       <AppText size="small" color={ink}>
         {label}
       </AppText>
@@ -89,7 +89,7 @@ const styles = StyleSheet.create((theme) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
+    gap: theme.space.xs,
     maxWidth: '100%',
     paddingHorizontal: theme.space.md,
     paddingVertical: theme.space.xs,

@@ -44,9 +44,10 @@ function Picture({
   fit = 'cover',
   style,
 }: Props & { source: ImageSource | undefined }): ReactNode {
-  // An image never tries again by itself, so one that failed waits for the connection without a source.
+  // An image never tries again by itself, so one that failed is made anew when the connection returns.
   const [failedKey, setFailedKey] = useState<string>();
   const waits = !useOnline() && failedKey === photo.key;
+  const shown = waits ? undefined : source;
   return (
     <View
       style={[styles.frame, style]}
@@ -54,7 +55,8 @@ function Picture({
     >
       <View aria-hidden style={fillFrame}>
         <Image
-          source={waits ? undefined : source}
+          key={String(waits)}
+          source={shown}
           onError={() => setFailedKey(photo.key)}
           placeholder={
             photo.blurhash ? { blurhash: photo.blurhash, width: 16, height: 16 } : undefined
@@ -62,7 +64,8 @@ function Picture({
           placeholderContentFit="cover"
           contentFit={fit}
           recyclingKey={photo.key}
-          transition={120}
+          // Without a source, the web's transition would fade the blurhash away.
+          transition={shown && 120}
           accessibilityLabel=""
           style={fillFrame}
         />

@@ -44,6 +44,10 @@ const styles = StyleSheet.create((theme) => ({
     borderBottomLeftRadius: { phone: 0, tablet: theme.space.lg },
     borderBottomRightRadius: { phone: 0, tablet: theme.space.lg },
     overflow: 'hidden',
+    // In the dark, the scrim alone does not set the panel off.
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+    outlineColor: theme.colors.border,
     backgroundColor: theme.colors.background,
     _web: { _classNames: 'rises' },
   }),

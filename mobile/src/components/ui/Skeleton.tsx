@@ -36,7 +36,7 @@ export function RowsSkeleton({ leading = 75 }: { leading?: number }): ReactNode 
   return (
     <Skeleton>
       {[0, 1, 2, 3, 4].map((row) => (
-        <Row key={row} gap="md">
+        <Row key={row} gap="md" style={row === 0 && styles.firstRow}>
           {leading > 0 && <Bone width={leading} height="square" />}
           <Stack fill gap="sm">
             <Bone width="70%" />
@@ -64,6 +64,7 @@ export function BoxesSkeleton(): ReactNode {
 }
 
 const styles = StyleSheet.create((theme) => ({
+  firstRow: { marginTop: theme.space.sm },
   bone: (width: DimensionValue, height: number | 'square') => ({
     width,
     height: height === 'square' ? undefined : height,

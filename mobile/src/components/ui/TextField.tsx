@@ -22,7 +22,7 @@ const keypads = {
   text: {},
   // iOS lifts a field above the keyboard only if the field does not scroll. This one grows.
   multiline: { multiline: true, scrollEnabled: false },
-  /** Starts as one line and grows. */
+  /** Starts as one line, and grows only so far, since it is pinned. */
   message: { multiline: true },
   name: { autoComplete: 'name', autoCapitalize: 'words' },
   email: { ...verbatim, inputMode: 'email', autoComplete: 'email' },
@@ -153,7 +153,11 @@ const styles = StyleSheet.create((theme) => ({
     color,
     fontFamily: theme.fonts.regular,
     fontSize: theme.fontSize.body,
-    _web: { outlineStyle: 'none', fontSize: scalable(theme.fontSize.body) },
+    _web: {
+      outlineStyle: 'none',
+      fontSize: scalable(theme.fontSize.body),
+      fieldSizing: multiline ? 'content' : undefined,
+    },
   }),
   growing: { maxHeight: 3 * theme.size.control, _web: { fieldSizing: 'content' } },
   reveal: { marginRight: -theme.space.sm },

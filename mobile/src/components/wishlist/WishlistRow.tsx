@@ -7,6 +7,7 @@ import { useLocale } from '../../lib/i18n';
 import { useOnline } from '../../lib/online';
 import { ProductRow } from '../catalogue/ProductRow';
 import { IconButton } from '../ui/Button';
+import { useLargeText } from '../ui/largeText';
 import { Row, Stack } from '../ui/Stack';
 import { SwipeAway } from './SwipeAway';
 
@@ -20,13 +21,14 @@ export const WishlistRow = memo(function WishlistRow({
   const navigation = useNavigation();
   const isOnline = useOnline();
   const setWishlisted = useSetWishlisted();
+  const isLarge = useLargeText();
   const { id, title } = product;
   const remove = (): void => setWishlisted(id, false);
 
   return (
     <SwipeAway enabled={isOnline} onAway={remove}>
-      <Row gap="xs" style={styles.row}>
-        <Stack fill>
+      <Row gap="xs" wrap={isLarge} style={styles.row}>
+        <Stack fill={!isLarge} style={isLarge && styles.wide}>
           <ProductRow product={product} onPress={() => navigation.navigate('Product', { id })} />
         </Stack>
         <IconButton
@@ -42,5 +44,6 @@ export const WishlistRow = memo(function WishlistRow({
 });
 
 const styles = StyleSheet.create((theme) => ({
-  row: { backgroundColor: theme.colors.background },
+  row: { justifyContent: 'flex-end', backgroundColor: theme.colors.background },
+  wide: { width: '100%' },
 }));

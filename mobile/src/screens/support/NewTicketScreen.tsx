@@ -35,7 +35,6 @@ export default function NewTicketScreen({ route }: Props): ReactNode {
           <TextField
             ref={message}
             kind="multiline"
-            numberOfLines={8}
             label={t('support.message')}
             hint={t('support.messageHint')}
             {...bind(field)}
