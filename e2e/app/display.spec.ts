@@ -1,0 +1,35 @@
+import { expect, test } from '../support/journey';
+import { uploadPhoto } from '../support/people';
+import { addProduct } from '../support/products';
+
+test('a photo that failed to load comes when the connection returns', async ({ people, open }) => {
+  const owner = await people.owner();
+  const key = await uploadPhoto(owner);
+  const { id } = await addProduct(owner, { imageKeys: [key] });
+  const page = await open('about:blank', { as: await people.shopper() });
+  await page.route(`**/media/${key}*`, (route) => route.abort());
+  const failure = page.waitForEvent('requestfailed', (request) => request.url().includes(key));
+  await page.goto(`/products/${id}`);
+  await failure;
+
+  await page.context().setOffline(true);
+  await expect(page.getByRole('button', { name: 'Add to cart' })).toBeDisabled();
+  await page.unrouteAll();
+  await page.context().setOffline(false);
+  const photo = page.getByRole('main').locator(`img[src*="${key}"]`).last();
+  await expect
+    .poll(() => photo.evaluate((image: HTMLImageElement) => image.naturalWidth))
+    .toBeGreaterThan(0);
+});
+
+test('the text follows the browser’s size, and the active tab stays in view', async ({
+  people,
+  open,
+}) => {
+  const page = await open('/my-store/messages', { as: await people.owner() });
+  const tab = page.getByRole('main').getByRole('tab', { name: 'Messages' });
+  await expect(tab.getByText('Messages')).toHaveCSS('font-size', '14px');
+  await page.evaluate(() => (document.documentElement.style.fontSize = '200%'));
+  await expect(tab.getByText('Messages')).toHaveCSS('font-size', '28px');
+  await expect(tab).toBeInViewport({ ratio: 1 });
+});
