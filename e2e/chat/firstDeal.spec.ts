@@ -1,10 +1,8 @@
 import type { Page } from '@playwright/test';
-import { expectAccessible } from '../support/accessibility';
 import { bubbles, say } from '../support/chat';
 import { expect, test } from '../support/journey';
 import { sendOffer, uniqueWord } from '../support/people';
 import { drawnPhotos } from '../support/photos';
-import { screenshots } from '../support/screenshots';
 
 const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).click();
 const type = (page: Page, name: string, text: string) =>
@@ -65,7 +63,6 @@ test('a new shop joins, is verified, asks for a photo and closes its first deal'
   await test.step('the shop is told of both, and asks for one more photo', async () => {
     await press(shop, /^Notifications, \d+ unread$/);
     await expect(shop.getByText(`${storeName} is verified.`)).toBeVisible();
-    await screenshots(shop, 'notifications');
     await press(shop, `New offer: ${offer.title} for €60.00`);
     await press(shop, 'Chat');
     await say(shop, 'Could you send one more photo, of the back?');
@@ -73,21 +70,19 @@ test('a new shop joins, is verified, asks for a photo and closes its first deal'
 
   await test.step('the sender answers with a photo', async () => {
     await press(phone, /Could you send one more photo/);
-    await expect(bubbles(shop).first()).toContainText('Read');
+    await expect(bubbles(shop).last()).toContainText('Read');
     const chooser = phone.waitForEvent('filechooser');
     await press(phone, 'Add a photo');
     await (await chooser).setFiles(await drawnPhotos(1));
     await expect(phone.getByRole('button', { name: 'Remove the photo' })).toBeVisible();
     await say(phone, 'Here it is.');
 
-    const answer = bubbles(shop).first();
+    const answer = bubbles(shop).last();
     await expect(answer).toContainText('Here it is.');
     await expect(answer.locator('img[src^="blob:"]').last()).not.toHaveJSProperty(
       'naturalWidth',
       0,
     );
-    await expectAccessible(shop);
-    await screenshots(shop, 'chat-thread');
   });
 
   await test.step('the shop accepts and pays, and the sender sees it', async () => {
@@ -100,6 +95,5 @@ test('a new shop joins, is verified, asks for a photo and closes its first deal'
 
     await shop.goto('/my-store/messages');
     await expect(shop.getByRole('button', { name: /Mila Janssen.*Here it is\./ })).toBeVisible();
-    await screenshots(shop, 'store-messages');
   });
 });

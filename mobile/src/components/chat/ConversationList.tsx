@@ -26,11 +26,11 @@ const ConversationRow = memo(function ConversationRow({
   const navigation = useNavigation();
   const { id, unreadCount, lastMessageAt } = conversation;
   const counterpart = counterpartOf(conversation);
+  const topic = topicOf(conversation, locale);
   const hasUnread = unreadCount > 0;
   return (
     <ListRow
       title={counterpart.name}
-      subtitle={topicOf(conversation, locale)}
       leading={<Avatar {...counterpart} size={56} />}
       trailing={
         hasUnread && (
@@ -41,7 +41,12 @@ const ConversationRow = memo(function ConversationRow({
       }
       onPress={() => navigation.navigate('Conversation', { id })}
     >
-      <AppText size="small" bold={hasUnread} numberOfLines={1}>
+      {topic && (
+        <AppText size="small" color="muted" numberOfLines={1}>
+          {topic}
+        </AppText>
+      )}
+      <AppText size="small" bold={hasUnread} numberOfLines={2}>
         {previewOf(conversation, locale)}
       </AppText>
       <AppText size="small" color="muted">
@@ -69,4 +74,8 @@ export function ConversationList({ role }: { role?: ChatParty }): ReactNode {
       }}
     />
   );
+}
+
+export function StoreConversations(): ReactNode {
+  return <ConversationList role="store" />;
 }

@@ -1,8 +1,8 @@
 import { otherSide, type Conversation, type Message } from '@marketplace/contract/chat';
 import dayjs from 'dayjs';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { FlatList, ScrollView, View } from 'react-native';
-import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 import { useMessages } from '../../api/chat';
 import { useLocale } from '../../lib/i18n';
 import { useObservable } from '../../lib/observable';
@@ -13,12 +13,10 @@ import { Bone, Skeleton } from '../ui/Skeleton';
 import { Awaiting, EmptyState } from '../ui/States';
 import { MessageRow, UnsentRow } from './MessageRows';
 import { counterpartOf } from './naming';
+import { Transcript } from './Transcript';
 import { useReadMarker } from './useReadMarker';
 
 type Line = Message | Unsent;
-
-/** Someone who has scrolled back keeps their place when a message comes. */
-const keepsPlace = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
 
 export function ThreadSkeleton(): ReactNode {
   return (
@@ -34,10 +32,8 @@ export function ThreadSkeleton(): ReactNode {
 
 export function MessageList({ conversation }: { conversation: Conversation }): ReactNode {
   const { t } = useLocale();
-  const { theme } = useUnistyles();
   const { id, role, readUpTo } = conversation;
   const { name } = counterpartOf(conversation);
-  const list = useRef<FlatList<Line>>(null);
   const query = useMessages(id);
   const messages = query.data ?? [];
   useReadMarker(conversation, messages.find(({ by }) => by !== role)?.sequence ?? 0);
@@ -51,29 +47,19 @@ export function MessageList({ conversation }: { conversation: Conversation }): R
     for (const { key } of waiting) if (arrived.has(key)) dropMessage(key);
   });
 
-  const justWritten = unsent[0]?.key;
-  useEffect(() => {
-    if (justWritten) list.current?.scrollToOffset({ offset: 0 });
-  }, [justWritten]);
-
   const lines: Line[] = [...unsent, ...messages];
   const lastRead = own.find(({ sequence }) => sequence <= readUpTo[otherSide[role]]);
 
-  function renderLine({ item, index }: { item: Line; index: number }): ReactElement {
+  function renderLine(line: Line, index: number): ReactElement {
+    if (!('id' in line)) return <UnsentRow unsent={line} />;
     const before = messages[index - unsent.length + 1];
     return (
-      <View>
-        {'id' in item ? (
-          <MessageRow
-            message={item}
-            from={item.by === role ? undefined : name}
-            startsDay={!before || !dayjs(item.createdAt).isSame(before.createdAt, 'day')}
-            isLastRead={item === lastRead}
-          />
-        ) : (
-          <UnsentRow unsent={item} />
-        )}
-      </View>
+      <MessageRow
+        message={line}
+        from={line.by === role ? undefined : name}
+        startsDay={!before || !dayjs(line.createdAt).isSame(before.createdAt, 'day')}
+        isLastRead={line === lastRead}
+      />
     );
   }
 
@@ -89,23 +75,15 @@ export function MessageList({ conversation }: { conversation: Conversation }): R
       </ScrollView>
     );
   }
-  // FlashList cannot be inverted, and inverting is what keeps the newest above the keyboard.
   return (
     <View role="log" aria-label={t('chat.title')} style={styles.thread}>
-      <FlatList
-        ref={list}
-        inverted
-        data={lines}
-        renderItem={renderLine}
-        keyExtractor={(line) => ('id' in line ? line.id : line.key)}
-        initialNumToRender={20}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={keepsPlace}
-        contentContainerStyle={{ padding: theme.space.lg }}
-        tabIndex={0}
-        onEndReached={() => void loadMore(query)}
-        onEndReachedThreshold={1}
-        ListFooterComponent={<PagingFooter query={query} />}
+      <Transcript
+        lines={lines}
+        keyOf={(line) => ('id' in line ? line.id : line.key)}
+        renderLine={renderLine}
+        head={<PagingFooter query={query} />}
+        onHeadReached={() => void loadMore(query)}
+        justWritten={unsent[0]?.key}
       />
     </View>
   );

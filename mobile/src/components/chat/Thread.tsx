@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { useConversation, useMessages } from '../../api/chat';
 import { useLocale } from '../../lib/i18n';
 import { useOpenRecord } from '../notifications/useOpenRecord';
+import { AppText } from '../ui/AppText';
 import { ListRow } from '../ui/ListRow';
 import { Screen } from '../ui/Screen';
 import { Awaiting } from '../ui/States';
@@ -23,7 +24,14 @@ function TopicLink({ conversation }: { conversation: Conversation }): ReactNode 
   return (
     <View style={styles.topic}>
       <View style={styles.column}>
-        <ListRow title={topic} onPress={() => openRecord({ kind, id })} />
+        <ListRow
+          title={
+            <AppText size="small" bold numberOfLines={1}>
+              {topic}
+            </AppText>
+          }
+          onPress={() => openRecord({ kind, id })}
+        />
       </View>
     </View>
   );

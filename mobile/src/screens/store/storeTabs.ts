@@ -1,6 +1,6 @@
 import type { TextKey } from '@marketplace/contract/texts';
 import type { ComponentType } from 'react';
-import { StoreConversations } from '../../components/chat/StoreConversations';
+import { StoreConversations } from '../../components/chat/ConversationList';
 import { OfferInbox } from '../../components/offers/OfferInbox';
 import { StoreOrders } from '../../components/orders/StoreOrders';
 import { OwnProducts } from '../../components/productEditor/OwnProducts';
