@@ -1,7 +1,6 @@
 import type { Page, WebSocketRoute } from '@playwright/test';
 import { expect, test } from '../support/journey';
 import { sendOffer } from '../support/people';
-import { screenshots } from '../support/screenshots';
 import { button, confirmMove } from './buttons';
 
 /** Reloads the page with a socket that the journey can cut and restore, while HTTP still works. */
@@ -76,7 +75,6 @@ test('offline, an offer shows with its photo and without its moves', async ({ pe
   await expect.poll(photoWidth).toBe(640);
   await expect(button(page, 'Withdraw offer')).toBeDisabled();
   await expect(page.getByText('This needs a connection.')).toBeVisible();
-  await screenshots(page, 'offer-offline');
 
   await owner.api.counterOffer({ params: { id }, body: { priceCents: 4000 } });
   await page.context().setOffline(false);

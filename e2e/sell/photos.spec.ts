@@ -6,7 +6,6 @@ import sharp, { type Sharp } from 'sharp';
 import { expect, test } from '../support/journey';
 import type { People, Person } from '../support/people';
 import { drawnPhoto, drawnPhotos, type PhotoFile } from '../support/photos';
-import { screenshots } from '../support/screenshots';
 import {
   addPhotos,
   arrivedOffer,
@@ -46,7 +45,6 @@ test('of eight photos one fails and is retried; all are reordered', async ({ peo
   await expect(page.getByText('8 of 8')).toBeVisible();
   await expect(page.getByText('photo-9.jpg wasn’t added. You can add up to 8')).toBeVisible();
   await expect(page.getByText('A photo wasn’t uploaded.')).toBeVisible();
-  await screenshots(page, 'eight-photos');
   await page.getByRole('button', { name: 'Upload photo 1 again' }).click();
   await expectUploaded(page, 8);
 
@@ -59,7 +57,6 @@ test('of eight photos one fails and is retried; all are reordered', async ({ peo
   await expect(viewer.getByRole('button', { name: 'Zoom out' })).toBeVisible();
   await viewer.getByRole('button', { name: 'Next photo' }).click();
   await expect(viewer.getByRole('button', { name: 'Zoom in' })).toBeVisible();
-  await screenshots(page, 'viewer');
   await viewer.getByRole('button', { name: 'Make cover' }).click();
   await expect(viewer.getByText('1 of 7')).toBeVisible();
   await viewer.getByRole('button', { name: 'Close' }).click();

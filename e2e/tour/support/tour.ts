@@ -20,7 +20,7 @@ export const test = journey.extend<Fixtures>({
     if (pictureFolder) journey.setTimeout(0);
     await use(async (path, person) => {
       const user = await person?.api.updateAccount({ body: { language } });
-      return open(path, { language, as: person && user && { ...person, user } });
+      return open(path, { language, hasTouch: true, as: person && user && { ...person, user } });
     });
   },
 });

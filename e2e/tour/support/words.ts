@@ -23,6 +23,6 @@ export function words(within: Page | Locator, key: TextKey, params?: TextParams)
   return within.getByText(t(key, params)).filter({ visible: true }).first();
 }
 
-export function field(within: Page | Locator, key: TextKey): Locator {
-  return within.getByRole('textbox', { name: t(key), exact: true });
+export function field(within: Page | Locator, key: TextKey, params?: TextParams): Locator {
+  return within.getByRole('textbox', { name: t(key, params), exact: true });
 }

@@ -2,7 +2,9 @@ import type { Texts } from '../../texts';
 
 export default {
   timeline: 'Verlauf',
-  note: 'Notiz',
   quoted: '„{{note}}“',
   enlargePhoto: 'Foto {{number}} von {{total}} vergrößern',
+  noteFor: 'Hinweis für {{name}}',
+  storeNote: 'Hinweis des Geschäfts',
+  received: 'Eingegangen',
 } satisfies Texts['deals'];

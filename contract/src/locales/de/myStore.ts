@@ -17,7 +17,7 @@ export default {
   noneHint: 'Verkaufen Sie Produkte, kaufen Sie von privat an und übernehmen Sie Reparaturen.',
   create: 'Geschäft anlegen',
   edit: 'Geschäft bearbeiten',
-  details: 'Angaben zum Geschäft',
+  details: 'Geschäftsdaten',
   saved: 'Ihr Geschäft ist gespeichert.',
   pending: 'Verifizierung ausstehend',
   pendingHint:

@@ -8,7 +8,7 @@ export default {
   alreadySettled: 'Dieses Angebot ist bereits abgeschlossen.',
   storeSuspended:
     'Dieses Geschäft ist gesperrt. Annehmen und Gegenangebote sind vorerst nicht möglich.',
-  walletNotAllowed: 'Die Zahlung ins Wallet wurde nicht erlaubt.',
+  walletNotAllowed: 'Die Gegenseite hat die Zahlung ins Wallet nicht erlaubt.',
   notice: {
     submit: 'Neues Angebot: {{title}} für {{price, euros}}',
     accept: 'Angenommen: {{title}} für {{price, euros}}',
@@ -28,11 +28,11 @@ export default {
   emptyHint: 'Machen Sie ein paar Fotos, nennen Sie einen Preis und wählen Sie ein Geschäft.',
   sellSomething: 'Etwas verkaufen',
   show: 'Angezeigte Angebote',
-  inboxEmpty: 'Hier ist nichts',
+  inboxEmpty: 'Keine Angebote',
   stage: {
-    needs_reply: 'Zu beantworten',
-    waiting: 'Wartend',
-    to_settle: 'Abzuwickeln',
+    needs_reply: 'Offen',
+    waiting: 'Wartet',
+    to_settle: 'Zu bezahlen',
     done: 'Erledigt',
   },
   stageHint: {
@@ -45,10 +45,10 @@ export default {
     new: 'Neu',
     like_new: 'Wie neu',
     used: 'Gebraucht',
-    for_parts: 'Für Ersatzteile',
+    for_parts: 'Für Bastler',
   },
   situation: {
-    submitted: 'Eingereicht',
+    submitted: 'Gesendet',
     countered: 'Gegenangebot',
     accepted: 'Angenommen',
     declined: 'Abgelehnt',
@@ -59,22 +59,23 @@ export default {
   },
   turn: {
     sender: {
-      submitted: '{{name}} ist am Zug: annehmen, ablehnen oder ein Gegenangebot machen.',
-      countered:
-        'Sie sind am Zug: {{name}} bietet {{price, euros}}. Nehmen Sie an oder lehnen Sie ab.',
+      submitted: '{{name}} kann jetzt annehmen, ablehnen oder ein Gegenangebot machen.',
+      countered: 'Sie sind dran: {{name}} bietet {{price, euros}}. Nehmen Sie an?',
       accepted:
-        'Sie sind am Zug: Bringen Sie den Artikel zu {{name}} und erhalten Sie {{price, euros}}.',
+        'Sie sind dran: Bringen Sie den Artikel zu {{name}} und erhalten Sie {{price, euros}}.',
       declined:
-        'Diesmal kein Abschluss. Der Artikel bleibt Ihrer, und Sie können ein anderes Geschäft fragen.',
+        'Diesmal kein Abschluss. Sie behalten den Artikel und können ein anderes Geschäft fragen.',
       withdrawn: 'Dieses Angebot ist zurückgezogen. Sie können es an ein anderes Geschäft senden.',
       wallet: 'Verkauft: {{name}} hat {{price, euros}} in Ihr Wallet gezahlt.',
       in_person: '{{name}} gibt an, Ihnen vor Ort {{price, euros}} gezahlt zu haben.',
       called_off:
         'Der Verkauf wurde abgesagt. Sie können das Angebot an ein anderes Geschäft senden.',
+      suspended:
+        '{{name}} ist gesperrt, eine Einigung ist vorerst nicht möglich. Warten Sie ab, oder beenden Sie das Angebot und fragen Sie ein anderes Geschäft.',
     },
     store: {
-      submitted: 'Sie sind am Zug: {{name}} möchte {{price, euros}}.',
-      countered: '{{name}} ist am Zug und kann Ihre {{price, euros}} annehmen oder ablehnen.',
+      submitted: 'Sie sind dran: {{name}} möchte {{price, euros}}.',
+      countered: '{{name}} kann jetzt Ihre {{price, euros}} annehmen oder ablehnen.',
       accepted:
         '{{name}} bringt Ihnen den Artikel. Prüfen Sie ihn und zahlen Sie dann {{price, euros}}.',
       declined: 'Dieses Angebot endete ohne Abschluss.',
@@ -82,40 +83,39 @@ export default {
       wallet: 'Gekauft: Sie haben {{name}} {{price, euros}} aus Ihrem Wallet gezahlt.',
       in_person: 'Gekauft: Sie haben vermerkt, {{name}} vor Ort {{price, euros}} gezahlt zu haben.',
       called_off: 'Der Kauf wurde abgesagt. Es ist nichts zu zahlen.',
+      suspended: 'Ihr Geschäft ist gesperrt, eine Einigung ist vorerst nicht möglich.',
     },
   },
   timeline: {
-    submit: '{{name}} hat angeboten',
-    accept: '{{name}} hat angenommen',
-    decline: '{{name}} hat abgelehnt',
-    counter: 'Gegenangebot von {{name}}',
-    withdraw: '{{name}} hat das Angebot zurückgezogen',
-    allow_wallet: '{{name}} hat die Zahlung ins Wallet erlaubt',
-    forbid_wallet: '{{name}} hat Zahlung vor Ort gewählt',
-    settle_wallet: '{{name}} hat ins Wallet gezahlt',
-    settle_in_person: '{{name}} hat eine Zahlung vor Ort vermerkt',
-    settle_called_off: '{{name}} hat abgesagt',
+    submit: 'Angebot gesendet',
+    accept: 'Preis angenommen',
+    decline: 'Preis abgelehnt',
+    counter: 'Gegenangebot',
+    withdraw: 'Angebot zurückgezogen',
+    allow_wallet: 'Zahlung ins Wallet erlaubt',
+    forbid_wallet: 'Zahlung vor Ort gewählt',
+    settle_wallet: 'Ins Wallet gezahlt',
+    settle_in_person: 'Zahlung vor Ort vermerkt',
+    settle_called_off: 'Verkauf abgesagt',
   },
   counterPrice: 'Gegenangebot',
   agreedPrice: 'Vereinbarter Preis',
   lessThanAsked: '{{amount, euros}} weniger',
   moreThanAsked: '{{amount, euros}} mehr',
-  storeNote: 'Notiz des Geschäfts',
   details: 'Details',
   seller: 'Angeboten von',
-  category: 'Kategorie',
   accept: {
     label: '{{price, euros}} annehmen',
-    question: 'Auf {{price, euros}} einigen?',
+    question: 'Mit {{price, euros}} einverstanden?',
     sender:
-      'Danach bringen Sie den Artikel zu {{name}} und werden dort bezahlt. Bis zur Übergabe bleibt er Ihrer.',
+      'Danach bringen Sie den Artikel zu {{name}} und werden dort bezahlt. Bis zur Übergabe gehört er Ihnen.',
     store: 'Noch fließt kein Geld. Sie zahlen {{name}} erst, wenn Sie den Artikel gesehen haben.',
   },
   decline: {
     label: 'Ablehnen',
     question: '{{price, euros}} ablehnen?',
     sender: 'Damit endet das Angebot. Danach können Sie es an ein anderes Geschäft senden.',
-    store: 'Damit endet das Angebot. Eine kurze Notiz hilft {{name}}, den Grund zu verstehen.',
+    store: 'Damit endet das Angebot. Ein kurzer Hinweis hilft {{name}}, den Grund zu verstehen.',
   },
   withdraw: {
     label: 'Angebot zurückziehen',
@@ -126,19 +126,19 @@ export default {
   counter: {
     label: 'Gegenangebot',
     title: 'Ihr Gegenangebot',
-    message: '{{name}} möchte {{price, euros}}. Sie können ein einziges Gegenangebot machen.',
+    message: '{{name}} möchte {{price, euros}}. Es ist nur ein Gegenangebot möglich.',
     price: 'Ihr Preis',
     percentOff: '−{{percent}} %',
     send: '{{price, euros}} bieten',
     sendWithoutPrice: 'Gegenangebot senden',
   },
   settling: {
-    whereToBring: 'Wohin damit',
+    whereToBring: 'Hier geben Sie den Artikel ab',
     noAddress: 'Das Geschäft hat keine Adresse angegeben. Fragen Sie im Chat danach.',
-    payment: 'Ihre Bezahlung',
+    payment: 'So werden Sie bezahlt',
     allowWallet: 'Zahlung in mein Wallet erlauben',
     allowWalletHint:
-      'Wallet-Guthaben ist zum Ausgeben in dieser App gedacht. Lassen Sie dies aus, um vor Ort bezahlt zu werden.',
+      'Wallet-Guthaben ist für Einkäufe in dieser App. Bleibt der Schalter aus, werden Sie vor Ort bezahlt.',
     whenItArrives: 'Wenn Sie den Artikel gesehen haben',
     reason: 'Was ist der Grund?',
   },
@@ -152,11 +152,11 @@ export default {
     in_person: {
       label: '{{price, euros}} vor Ort gezahlt',
       question: 'Haben Sie {{price, euros}} gezahlt?',
-      message: '{{name}} sieht dies als Ihre Angabe. Kein Wallet ändert sich.',
+      message: '{{name}} sieht dies als Ihre Angabe. Es wird kein Guthaben gebucht.',
     },
     called_off: {
-      label: 'Absagen',
-      question: 'Wirklich absagen?',
+      label: 'Verkauf absagen',
+      question: 'Verkauf absagen?',
       message:
         'Es fließt kein Geld, und der Artikel wechselt nicht den Besitzer. {{name}} sieht Ihren Grund.',
     },

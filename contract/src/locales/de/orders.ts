@@ -47,9 +47,9 @@ export default {
   title: 'Bestellungen',
   one: 'Bestellung',
   empty: 'Noch keine Bestellungen',
-  noneHere: 'Hier sind keine Bestellungen',
+  noneHere: 'Keine Bestellungen',
   noneHereHint: 'Sie werden benachrichtigt, sobald eine Bestellung bezahlt ist.',
-  andMore: '{{title}} und {{others}} mehr',
+  andMore: '{{title}} + {{others}} weitere',
   filter: {
     paid: 'Zu versenden',
     shipped: 'Unterwegs',
@@ -58,11 +58,11 @@ export default {
   siblings: 'Gleichzeitig bestellt',
   pointsEarned: 'Treuepunkte',
   trackingNumber: 'Sendungsnummer',
-  payAgain: 'Erneut bezahlen',
+  payAgain: 'Zahlung wiederholen',
   resumePayment: 'Zur Zahlung',
   turn: {
     buyer: {
-      paid: 'Vielen Dank. {{name}} versendet als Nächstes Ihre Bestellung.',
+      paid: 'Vielen Dank. {{name}} versendet nun Ihre Bestellung.',
       shipped: 'Ihre Bestellung ist unterwegs.',
     },
     store: {
@@ -75,13 +75,13 @@ export default {
     refunded: '{{total, euros}} wurden auf die ursprüngliche Zahlungsart erstattet.',
   },
   timeline: {
-    place: '{{name}} hat bestellt',
+    place: 'Bestellung aufgegeben',
     pay: 'Zahlung eingegangen',
     expire: 'Storniert: nicht rechtzeitig bezahlt',
-    ship: '{{name}} hat versandt',
-    deliver: '{{name}} hat die Zustellung bestätigt',
-    cancel: '{{name}} hat storniert',
-    refund: '{{name}} hat eine Erstattung veranlasst',
+    ship: 'Bestellung versandt',
+    deliver: 'Zustellung bestätigt',
+    cancel: 'Bestellung storniert',
+    refund: 'Erstattung veranlasst',
     return_money: 'Geld erstattet',
   },
   ship: 'Als versandt markieren',
@@ -97,4 +97,5 @@ export default {
     unpaid: 'Sie wurde nicht bezahlt. Die Artikel gehen zurück in Ihren Bestand.',
     andRefund: 'Stornieren und {{total, euros}} erstatten',
   },
+  paysSiblings: 'Damit bezahlen Sie auch die gleichzeitigen Bestellungen.',
 } satisfies Texts['orders'];

@@ -27,8 +27,8 @@ export default {
     store: 'Anfragen an Ihr Geschäft erscheinen hier, sobald sie eintreffen.',
   },
   issue: 'Was ist defekt?',
-  customer: 'Kunde',
-  serviceType: 'Weg ins Geschäft',
+  customer: 'Angefragt von',
+  serviceType: 'Übergabe des Geräts',
   service: {
     visit_shop: 'Im Geschäft abgeben',
     pickup: 'Abholung',
@@ -38,12 +38,12 @@ export default {
   days_one: '{{count}} Tag',
   days_other: '{{count}} Tage',
   form: {
-    photoHint: 'Zeigen Sie den Schaden aus der Nähe und das ganze Gerät.',
+    photoHint: 'Zeigen Sie das ganze Gerät und den Schaden.',
     brand: 'Marke',
     model: 'Modell',
     serviceMeans: {
       visit_shop: 'Sie bringen es vorbei',
-      pickup: 'Das Geschäft holt es ab',
+      pickup: 'Es wird abgeholt',
     },
     send: 'Anfrage senden',
     sent: 'Anfrage gesendet',
@@ -63,14 +63,12 @@ export default {
     requester: {
       submitted: '{{name}} antwortet mit einem Kostenvoranschlag.',
       quoted: 'Sie sind dran: {{name}} repariert es für {{price, euros}}.',
-      accepted: '{{name}} beginnt, sobald das Gerät da ist.',
       in_progress: '{{name}} arbeitet daran.',
       ready: 'Ihr Gerät ist fertig. Bei der Rückgabe zahlen Sie {{price, euros}} an {{name}}.',
     },
     store: {
       submitted: 'Sie sind dran: {{name}} wartet auf einen Kostenvoranschlag.',
       quoted: '{{name}} entscheidet über Ihren Kostenvoranschlag.',
-      accepted: '{{name}} hat angenommen. Beginnen Sie, sobald das Gerät da ist.',
       in_progress: 'Geben Sie {{name}} Bescheid, wenn es fertig ist.',
       ready: 'Schließen Sie ab, wenn {{name}} das Gerät zurückhat.',
     },
@@ -91,36 +89,52 @@ export default {
     accept: {
       label: '{{price, euros}} annehmen',
       message: 'Sie zahlen direkt bei {{name}} und können bis zum Arbeitsbeginn stornieren.',
+      question: 'Mit {{price, euros}} einverstanden?',
     },
     decline: {
       label: 'Ablehnen',
       message: 'Das beendet die Anfrage. {{name}} wird benachrichtigt.',
+      question: 'Reparatur ablehnen?',
     },
     cancel: {
       label: 'Anfrage stornieren',
       message: '{{name}} erfährt, dass Sie die Reparatur nicht mehr brauchen.',
+      question: 'Anfrage stornieren?',
     },
     start: {
       label: 'Reparatur beginnen',
       message: 'Danach kann {{name}} nicht mehr stornieren.',
+      question: 'Ist das Gerät bei Ihnen?',
     },
     ready: {
       label: 'Als fertig melden',
       message: '{{name}} erfährt, dass das Gerät fertig ist.',
+      question: 'Ist es repariert?',
     },
     complete: {
       label: 'Reparatur abschließen',
       message: 'Tun Sie das, sobald {{name}} das Gerät zurückhat.',
+      question: 'Haben Sie es zurückgegeben?',
     },
   },
   timeline: {
-    submit: '{{name}} hat angefragt',
-    quote: 'Kostenvoranschlag von {{name}}',
-    accept: '{{name}} hat angenommen',
-    decline: '{{name}} hat abgelehnt',
-    cancel: '{{name}} hat storniert',
-    start: '{{name}} hat begonnen',
-    ready: '{{name}} ist fertig',
-    complete: '{{name}} hat es zurückgegeben',
+    submit: 'Anfrage gesendet',
+    quote: 'Kostenvoranschlag',
+    accept: 'Preis angenommen',
+    decline: 'Reparatur abgelehnt',
+    cancel: 'Anfrage storniert',
+    start: 'Reparatur begonnen',
+    ready: 'Gerät repariert',
+    complete: 'Gerät zurückgegeben',
+  },
+  handover: {
+    requester: {
+      visit_shop: 'Sie sind dran: Bringen Sie das Gerät zu {{name}}.',
+      pickup: '{{name}} holt das Gerät ab und beginnt dann.',
+    },
+    store: {
+      visit_shop: '{{name}} hat angenommen und bringt das Gerät. Beginnen Sie, sobald es da ist.',
+      pickup: 'Sie sind dran: Holen Sie das Gerät bei {{name}} ab und beginnen Sie dann.',
+    },
   },
 } satisfies Texts['repairs'];

@@ -3,14 +3,14 @@ import type { Texts } from '../../texts';
 export default {
   label: 'Geschäft',
   title: 'Geschäft auswählen',
-  search: 'Nach Name oder Stadt suchen',
+  search: 'Name oder Ort',
   country: 'Land',
   change: 'Geschäft: {{store}}. Anderes wählen',
   allCountries: 'Alle Länder',
   recent: 'Zuletzt verwendet',
   all: 'Alle Geschäfte',
   none: 'Keine Geschäfte gefunden',
-  noneHint: 'Versuchen Sie einen anderen Namen, eine andere Stadt oder ein anderes Land.',
+  noneHint: 'Ändern Sie die Suche oder das Land.',
   repliesIn: {
     minutes: 'Antwortet meist innerhalb von {{count}} Min.',
     hours: 'Antwortet meist innerhalb von {{count}} Std.',

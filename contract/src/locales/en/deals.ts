@@ -1,6 +1,8 @@
 export default {
   timeline: 'Timeline',
-  note: 'Note',
   quoted: '“{{note}}”',
   enlargePhoto: 'Enlarge photo {{number}} of {{total}}',
+  noteFor: 'Note for {{name}}',
+  storeNote: 'The store’s note',
+  received: 'Received',
 };

@@ -59,14 +59,12 @@ export default {
     requester: {
       submitted: '{{name}} will answer with a quote.',
       quoted: 'Your turn: {{name}} can repair it for {{price, euros}}.',
-      accepted: '{{name}} starts as soon as they have the device.',
       in_progress: '{{name}} is working on it.',
       ready: 'Your device is ready. You pay {{name}} {{price, euros}} when you get it back.',
     },
     store: {
       submitted: 'Your turn: {{name}} is waiting for a quote.',
       quoted: '{{name}} is deciding on your quote.',
-      accepted: '{{name}} accepted. Start once you have the device.',
       in_progress: 'Let {{name}} know when it is ready.',
       ready: 'Complete this when {{name}} has the device back.',
     },
@@ -87,36 +85,52 @@ export default {
     accept: {
       label: 'Accept {{price, euros}}',
       message: 'You pay {{name}} at the shop, and can cancel until the work starts.',
+      question: 'Agree on {{price, euros}}?',
     },
     decline: {
       label: 'Decline',
       message: 'This ends the request, and {{name}} is told.',
+      question: 'Decline this repair?',
     },
     cancel: {
       label: 'Cancel request',
       message: '{{name}} is told that you no longer need the repair.',
+      question: 'Cancel this request?',
     },
     start: {
       label: 'Start repair',
       message: 'From here on {{name}} can no longer cancel.',
+      question: 'Do you have the device?',
     },
     ready: {
       label: 'Mark as ready',
       message: '{{name}} is told that the device is ready.',
+      question: 'Is it repaired?',
     },
     complete: {
       label: 'Complete repair',
       message: 'Do this once {{name}} has the device back.',
+      question: 'Have you handed it back?',
     },
   },
   timeline: {
-    submit: '{{name}} sent the request',
-    quote: '{{name}} quoted',
-    accept: '{{name}} accepted',
-    decline: '{{name}} declined',
-    cancel: '{{name}} cancelled',
-    start: '{{name}} started the repair',
-    ready: '{{name}} reported it ready',
-    complete: '{{name}} handed it back',
+    submit: 'Request made',
+    quote: 'Quote given',
+    accept: 'Quote accepted',
+    decline: 'Repair declined',
+    cancel: 'Request cancelled',
+    start: 'Work started',
+    ready: 'Device repaired',
+    complete: 'Device handed back',
+  },
+  handover: {
+    requester: {
+      visit_shop: 'Your turn: bring the device to {{name}}.',
+      pickup: '{{name}} will collect the device, then start.',
+    },
+    store: {
+      visit_shop: '{{name}} accepted and will bring the device. Start once you have it.',
+      pickup: 'Your turn: collect the device from {{name}}, then start.',
+    },
   },
 };

@@ -2,7 +2,9 @@ import type { Texts } from '../../texts';
 
 export default {
   timeline: 'Historique',
-  note: 'Message',
   quoted: '« {{note}} »',
   enlargePhoto: 'Agrandir la photo {{number}} sur {{total}}',
+  noteFor: 'Message pour {{name}}',
+  storeNote: 'Message de la boutique',
+  received: 'Reçue',
 } satisfies Texts['deals'];

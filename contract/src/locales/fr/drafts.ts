@@ -10,5 +10,5 @@ export default {
   alreadySentDetail:
     'Votre envoi précédent est bien arrivé à la boutique, sans vos dernières modifications.',
   viewSent: 'Voir ce qui a été envoyé',
-  sendAsWell: 'Envoyer aussi celle-ci',
+  sendAsWell: 'Envoyer aussi cette version',
 } satisfies Texts['drafts'];

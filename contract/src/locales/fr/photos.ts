@@ -3,8 +3,8 @@ import type { Texts } from '../../texts';
 export default {
   label: 'Photos',
   count: '{{number}} sur {{total}}',
-  camera: 'Appareil photo',
-  library: 'Galerie',
+  camera: 'Prendre une photo',
+  library: 'Choisir des photos',
   cover: 'Couverture',
   nth: 'Photo {{number}}',
   enlarge: 'Agrandir la photo {{number}}',

@@ -50,7 +50,7 @@ export default {
   },
   status: {
     submitted: 'Envoyée',
-    quoted: 'Devis reçu',
+    quoted: 'Devis établi',
     accepted: 'Acceptée',
     declined: 'Refusée',
     cancelled: 'Annulée',
@@ -62,14 +62,12 @@ export default {
     requester: {
       submitted: '{{name}} vous répondra par un devis.',
       quoted: 'À vous : {{name}} peut le réparer pour {{price, euros}}.',
-      accepted: '{{name}} commencera dès réception de l’appareil.',
       in_progress: '{{name}} s’en occupe.',
       ready: 'Votre appareil est prêt. Vous réglerez {{price, euros}} à {{name}} en le récupérant.',
     },
     store: {
       submitted: 'À vous : {{name}} attend un devis.',
       quoted: '{{name}} étudie votre devis.',
-      accepted: '{{name}} a accepté. Commencez dès réception de l’appareil.',
       in_progress: 'Prévenez {{name}} quand il sera prêt.',
       ready: 'Terminez quand {{name}} aura récupéré l’appareil.',
     },
@@ -89,37 +87,53 @@ export default {
   moves: {
     accept: {
       label: 'Accepter {{price, euros}}',
-      message: 'Vous payez {{name}} en boutique et pouvez annuler jusqu’au début des travaux.',
+      message: 'Vous payez {{name}} en boutique et pouvez annuler jusqu’au début de la réparation.',
+      question: 'D’accord pour {{price, euros}} ?',
     },
     decline: {
       label: 'Refuser',
-      message: 'La demande prend fin et {{name}} en reçoit l’avis.',
+      message: 'La demande prend fin, et nous prévenons {{name}}.',
+      question: 'Refuser cette réparation ?',
     },
     cancel: {
       label: 'Annuler la demande',
       message: '{{name}} saura que vous n’avez plus besoin de la réparation.',
+      question: 'Annuler cette demande ?',
     },
     start: {
       label: 'Commencer la réparation',
       message: '{{name}} ne pourra plus annuler.',
+      question: 'Avez-vous l’appareil ?',
     },
     ready: {
       label: 'Marquer comme prête',
       message: '{{name}} saura que l’appareil est prêt.',
+      question: 'Est-il réparé ?',
     },
     complete: {
       label: 'Terminer la réparation',
       message: 'À faire une fois l’appareil rendu à {{name}}.',
+      question: 'L’avez-vous rendu ?',
     },
   },
   timeline: {
-    submit: '{{name}} a envoyé la demande',
-    quote: '{{name}} a fait un devis',
-    accept: '{{name}} a accepté',
-    decline: '{{name}} a refusé',
-    cancel: '{{name}} a annulé',
-    start: '{{name}} a commencé la réparation',
-    ready: '{{name}} a fini la réparation',
-    complete: '{{name}} a rendu l’appareil',
+    submit: 'Demande envoyée',
+    quote: 'Devis envoyé',
+    accept: 'Devis accepté',
+    decline: 'Réparation refusée',
+    cancel: 'Demande annulée',
+    start: 'Réparation commencée',
+    ready: 'Appareil réparé',
+    complete: 'Appareil rendu',
+  },
+  handover: {
+    requester: {
+      visit_shop: 'À vous : apportez l’appareil chez {{name}}.',
+      pickup: '{{name}} viendra chercher l’appareil, puis commencera.',
+    },
+    store: {
+      visit_shop: '{{name}} a accepté et apportera l’appareil. Commencez dès réception.',
+      pickup: 'À vous : allez chercher l’appareil chez {{name}}, puis commencez.',
+    },
   },
 } satisfies Texts['repairs'];

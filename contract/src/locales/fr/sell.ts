@@ -12,7 +12,7 @@ export default {
   sent: 'Offre envoyée',
   cannotResend: 'Seule une de vos offres, une fois terminée, peut être renvoyée.',
   promise:
-    'Seule la boutique choisie voit l’offre. Elle paie à la remise de l’objet, qui reste à vous d’ici là.',
+    'Seule la boutique choisie voit l’offre. Elle paie à la remise de l’article, qui reste à vous d’ici là.',
   replaceQuestion: 'Remplacer votre brouillon ?',
   replaceWarning: 'Vous avez une offre non envoyée. « {{title}} » prendra sa place.',
   replace: 'Remplacer le brouillon',
@@ -25,14 +25,14 @@ export default {
   },
   photoHint: {
     phones: 'Montrez l’écran allumé, le dos et les rayures.',
-    computers: 'Montrez-le allumé, le clavier et l’étiquette du modèle.',
+    computers: 'Montrez l’écran allumé, le clavier et l’étiquette.',
     tablets: 'Montrez l’écran allumé, le dos et les coins.',
     audio: 'Montrez la façade, les prises et les câbles.',
     cameras: 'Montrez le boîtier, la lentille et l’écran.',
     gaming: 'Montrez la console, les manettes et les câbles.',
     watches: 'Montrez le cadran, le fond et le bracelet.',
-    home: 'Montrez l’appareil entier, l’intérieur et l’étiquette du modèle.',
-    bikes: 'Montrez-le de profil, la transmission et le numéro de cadre.',
-    other: 'Montrez l’objet entier, bien éclairé, et ses défauts.',
+    home: 'Montrez l’appareil, l’intérieur et l’étiquette.',
+    bikes: 'Montrez le profil, les vitesses et le n° de cadre.',
+    other: 'Montrez l’article entier et ses défauts.',
   },
 } satisfies Texts['sell'];

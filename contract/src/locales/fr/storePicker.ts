@@ -3,7 +3,7 @@ import type { Texts } from '../../texts';
 export default {
   label: 'Boutique',
   title: 'Choisir une boutique',
-  search: 'Rechercher par nom ou ville',
+  search: 'Nom ou ville',
   country: 'Pays',
   change: 'Boutique : {{store}}. En choisir une autre',
   allCountries: 'Tous les pays',

@@ -21,7 +21,7 @@ export default {
   },
   payment: {
     processing: 'Je betaling wordt nog verwerkt. Je hoeft niet opnieuw te betalen.',
-    open: 'Nog niet betaald. Je artikelen liggen klaar tot {{time}}.',
+    open: 'Nog niet betaald. Je artikelen zijn gereserveerd tot {{time}}.',
     failed: 'De betaling is niet gelukt. Je kunt het tot {{time}} opnieuw proberen.',
   },
   notice: {
@@ -47,7 +47,7 @@ export default {
   title: 'Bestellingen',
   one: 'Bestelling',
   empty: 'Nog geen bestellingen',
-  noneHere: 'Hier zijn geen bestellingen',
+  noneHere: 'Geen bestellingen',
   noneHereHint: 'Je krijgt een melding zodra een bestelling is betaald.',
   andMore: '{{title}} en nog {{others}}',
   filter: {
@@ -75,13 +75,13 @@ export default {
     refunded: '{{total, euros}} is teruggestort via dezelfde betaalmethode.',
   },
   timeline: {
-    place: '{{name}} heeft besteld',
+    place: 'Bestelling geplaatst',
     pay: 'Betaling ontvangen',
     expire: 'Geannuleerd: niet op tijd betaald',
-    ship: '{{name}} heeft verzonden',
-    deliver: '{{name}} heeft de bezorging bevestigd',
-    cancel: '{{name}} heeft geannuleerd',
-    refund: '{{name}} heeft een terugbetaling toegekend',
+    ship: 'Bestelling verzonden',
+    deliver: 'Bezorging bevestigd',
+    cancel: 'Bestelling geannuleerd',
+    refund: 'Terugbetaling toegekend',
     return_money: 'Geld teruggestort',
   },
   ship: 'Markeren als verzonden',
@@ -97,4 +97,5 @@ export default {
     unpaid: 'Er is niet betaald. De artikelen gaan terug in je voorraad.',
     andRefund: 'Annuleren en {{total, euros}} terugbetalen',
   },
+  paysSiblings: 'Hiermee betaal je ook wat je tegelijk hebt besteld.',
 } satisfies Texts['orders'];

@@ -26,7 +26,7 @@ export default {
   },
   issue: 'Wat is er mis?',
   customer: 'Klant',
-  serviceType: 'Naar de winkel',
+  serviceType: 'Brengen of ophalen',
   service: {
     visit_shop: 'Langsbrengen',
     pickup: 'Ophalen',
@@ -61,14 +61,12 @@ export default {
     requester: {
       submitted: '{{name}} reageert met een prijsopgave.',
       quoted: 'Jij bent aan zet: {{name}} repareert het voor {{price, euros}}.',
-      accepted: '{{name}} begint zodra het apparaat er is.',
       in_progress: '{{name}} is ermee bezig.',
       ready: 'Je apparaat is klaar. Je betaalt {{name}} {{price, euros}} als je het terugkrijgt.',
     },
     store: {
       submitted: 'Jij bent aan zet: {{name}} wacht op een prijsopgave.',
       quoted: '{{name}} beslist over je prijsopgave.',
-      accepted: '{{name}} is akkoord. Begin zodra je het apparaat hebt.',
       in_progress: 'Laat {{name}} weten wanneer het klaar is.',
       ready: 'Rond dit af als {{name}} het apparaat terug heeft.',
     },
@@ -79,7 +77,7 @@ export default {
     completed: 'Het apparaat is gerepareerd en teruggegeven.',
   },
   quote: {
-    open: 'Prijsopgave doen',
+    open: 'Prijsopgave maken',
     price: 'Reparatieprijs',
     takes: 'Duurt ongeveer',
     days: 'Duur in dagen',
@@ -89,36 +87,52 @@ export default {
     accept: {
       label: '{{price, euros}} accepteren',
       message: 'Je betaalt bij {{name}} in de winkel en kunt annuleren tot het werk begint.',
+      question: 'Akkoord met {{price, euros}}?',
     },
     decline: {
       label: 'Afwijzen',
       message: 'Hiermee stopt de aanvraag. {{name}} krijgt bericht.',
+      question: 'Deze reparatie afwijzen?',
     },
     cancel: {
       label: 'Aanvraag annuleren',
       message: '{{name}} hoort dat je de reparatie niet meer nodig hebt.',
+      question: 'Deze aanvraag annuleren?',
     },
     start: {
       label: 'Reparatie starten',
       message: 'Hierna kan {{name}} niet meer annuleren.',
+      question: 'Heb je het apparaat?',
     },
     ready: {
       label: 'Gereedmelden',
       message: '{{name}} hoort dat het apparaat klaar is.',
+      question: 'Is het gerepareerd?',
     },
     complete: {
       label: 'Reparatie afronden',
       message: 'Doe dit zodra {{name}} het apparaat terug heeft.',
+      question: 'Heb je het teruggegeven?',
     },
   },
   timeline: {
-    submit: '{{name}} stuurde de aanvraag',
-    quote: '{{name}} deed een prijsopgave',
-    accept: '{{name}} accepteerde',
-    decline: '{{name}} wees af',
-    cancel: '{{name}} annuleerde',
-    start: '{{name}} begon de reparatie',
-    ready: '{{name}} meldde het gereed',
-    complete: '{{name}} gaf het terug',
+    submit: 'Aanvraag verstuurd',
+    quote: 'Prijsopgave',
+    accept: 'Prijs geaccepteerd',
+    decline: 'Reparatie afgewezen',
+    cancel: 'Aanvraag geannuleerd',
+    start: 'Reparatie gestart',
+    ready: 'Apparaat gerepareerd',
+    complete: 'Apparaat teruggegeven',
+  },
+  handover: {
+    requester: {
+      visit_shop: 'Jij bent aan zet: breng het apparaat naar {{name}}.',
+      pickup: '{{name}} haalt het apparaat op en gaat dan aan de slag.',
+    },
+    store: {
+      visit_shop: '{{name}} is akkoord en brengt het apparaat. Begin zodra je het hebt.',
+      pickup: 'Jij bent aan zet: haal het apparaat op bij {{name}} en begin dan.',
+    },
   },
 } satisfies Texts['repairs'];

@@ -10,7 +10,7 @@ export default {
   recent: 'Onlangs gebruikt',
   all: 'Alle winkels',
   none: 'Geen winkels gevonden',
-  noneHint: 'Probeer een andere naam, plaats of een ander land.',
+  noneHint: 'Pas je zoekopdracht of het land aan.',
   repliesIn: {
     minutes: 'Reageert meestal binnen {{count}} min',
     hours: 'Reageert meestal binnen {{count}} uur',

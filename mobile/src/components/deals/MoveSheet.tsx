@@ -1,25 +1,22 @@
 import { note } from '@marketplace/contract/fields';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
-import { useLocale } from '../../lib/i18n';
 import { AppText } from '../ui/AppText';
 import { SubmitButton } from '../ui/FormScreen';
 import { Sheet } from '../ui/Sheet';
-import { TextField } from '../ui/TextField';
 import { bind, useSchemaForm } from '../ui/useSchemaForm';
+import { NoteField } from './Notes';
 
-export interface MoveQuestion {
+interface Props {
   title: string;
   /** What will happen. */
   message: string;
   /** Names the deed and its amount. */
   confirmLabel: string;
   destructive?: boolean;
-  /** Takes the place of "Note (optional)", for a move that the server refuses without one. */
+  /** The other party, who reads the note. */
+  reader: string;
   requiredNoteLabel?: string;
-}
-
-interface Props extends MoveQuestion {
   onConfirm: (body: { note?: string }) => Promise<unknown>;
   onClose: () => void;
 }
@@ -32,11 +29,11 @@ export function MoveSheet({
   message,
   confirmLabel,
   destructive,
+  reader,
   requiredNoteLabel,
   onConfirm,
   onClose,
 }: Props): ReactNode {
-  const { t } = useLocale();
   const { form, submission } = useSchemaForm({
     ...noteForm,
     onSubmit: (body) => onConfirm(body).then(onClose),
@@ -46,12 +43,7 @@ export function MoveSheet({
       <AppText>{message}</AppText>
       <form.Field name="note">
         {(field) => (
-          <TextField
-            label={requiredNoteLabel ?? t('deals.note')}
-            optional={!requiredNoteLabel}
-            onSubmitEditing={submission.submit}
-            {...bind(field)}
-          />
+          <NoteField reader={reader} requiredLabel={requiredNoteLabel} {...bind(field)} />
         )}
       </form.Field>
       <SubmitButton

@@ -4,29 +4,38 @@ import { useLocale } from '../../lib/i18n';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
 import { VerifiedBadge } from '../ui/Badge';
+import { useLargeText } from '../ui/largeText';
 import { Row, Stack } from '../ui/Stack';
 
-/** A store's logo, name and place. */
-export function StoreLine({
-  store,
-  streetAddress,
-}: {
+const leavesBadgeRoom = { minWidth: 0 };
+
+interface Props {
   store: StoreSummary;
   streetAddress?: string | null;
-}): ReactNode {
+  /** Further lines. */
+  children?: ReactNode;
+}
+
+/** A store's logo, name and place. */
+export function StoreLine({ store, streetAddress, children }: Props): ReactNode {
   const { t } = useLocale();
+  const isLarge = useLargeText();
   const place = [streetAddress, store.city, t(`countries.${store.country}`)].filter(Boolean);
   return (
     <Row gap="md">
-      <Avatar name={store.name} logoKey={store.logoKey} />
-      <Stack fill gap="xs">
+      {!isLarge && <Avatar name={store.name} logoKey={store.logoKey} />}
+      <Stack fill gap="none">
         <Row gap="xs">
-          <AppText bold>{store.name}</AppText>
+          <AppText bold style={leavesBadgeRoom}>
+            {store.name}
+          </AppText>
           {store.status === 'verified' && <VerifiedBadge />}
         </Row>
-        <AppText size="small" color="muted" selectable>
+        {/* Selectable text would swallow the tap on a picker's row. */}
+        <AppText size="small" color="muted" selectable={Boolean(streetAddress)}>
           {place.join(', ')}
         </AppText>
+        {children}
       </Stack>
     </Row>
   );

@@ -6,18 +6,23 @@ import { useLocale } from '../../lib/i18n';
 import { AppText } from '../ui/AppText';
 import { FactsBox } from '../ui/FactsBox';
 import { Row, Stack } from '../ui/Stack';
+import { dotted } from './dotted';
 
-interface Props<Entry> {
+interface Props<Entry extends TimelineEntry> {
   entries: readonly Entry[];
-  /** Who did what. The amount, the note and the time are added. */
-  describe: (entry: Entry) => string;
+  /** What happened. Who did it, the amount, the note and the time are added. */
+  describe: (move: Entry['move']) => string;
+  /** The names of the deal's two sides. */
+  parties: Record<Exclude<Entry['by'], 'system' | 'admin'>, string>;
 }
 
 export function Timeline<Entry extends TimelineEntry>({
   entries,
   describe,
+  parties,
 }: Props<Entry>): ReactNode {
   const { t, euros, dateTime } = useLocale();
+  const names: Record<string, string> = { ...parties, admin: t('support.title') };
   return (
     <FactsBox title={t('deals.timeline')}>
       <Stack role="list" gap="none">
@@ -31,7 +36,7 @@ export function Timeline<Entry extends TimelineEntry>({
               </View>
               <Stack fill gap="xs" style={!isLatest && styles.spaced}>
                 <Row spread wrap gap="xs">
-                  <AppText bold={isLatest}>{describe(entry)}</AppText>
+                  <AppText bold={isLatest}>{describe(entry.move)}</AppText>
                   {entry.priceCents !== null && (
                     <AppText bold={isLatest}>{euros(entry.priceCents)}</AppText>
                   )}
@@ -40,7 +45,7 @@ export function Timeline<Entry extends TimelineEntry>({
                   <AppText size="small">{t('deals.quoted', { note: entry.note })}</AppText>
                 )}
                 <AppText size="small" color="muted">
-                  {dateTime(entry.createdAt)}
+                  {dotted([names[entry.by] ?? t('app.name'), dateTime(entry.createdAt)])}
                 </AppText>
               </Stack>
             </Row>

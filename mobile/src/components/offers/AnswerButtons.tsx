@@ -1,13 +1,12 @@
-import { judgeMove } from '@marketplace/contract/flow';
 import { offerFlow, standingPriceCents, type OfferMove } from '@marketplace/contract/offerFlow';
 import { offerRoutes, type Offer } from '@marketplace/contract/offers';
 import type { ReactNode } from 'react';
 import { useMove } from '../../api/moves';
 import { useLocale } from '../../lib/i18n';
-import { MoveButtons, type MoveChoice } from '../deals/MoveButtons';
+import { allowedMoves, MoveButtons, type MoveChoice } from '../deals/MoveButtons';
 import { MoveSheet } from '../deals/MoveSheet';
 import { CounterSheet } from './CounterSheet';
-import { otherPartyOf } from './situation';
+import { otherPartyOf } from './standing';
 
 /** The moves of an offer that is still open. */
 export function AnswerButtons({ offer }: { offer: Offer }): ReactNode {
@@ -30,6 +29,7 @@ export function AnswerButtons({ offer }: { offer: Offer }): ReactNode {
           title={t(`offers.${move}.question`, words)}
           message={message}
           confirmLabel={label}
+          reader={words.name}
           destructive={move !== 'accept'}
           onConfirm={(body) => writes[move].mutateAsync({ params: { id: offer.id }, body })}
           onClose={onClose}
@@ -39,8 +39,8 @@ export function AnswerButtons({ offer }: { offer: Offer }): ReactNode {
   }
 
   return (
-    <MoveButtons<OfferMove>
-      judge={(move) => judgeMove(offerFlow, offer, move, offer.role)}
+    <MoveButtons
+      allowed={allowedMoves(offerFlow, offer)}
       choices={[
         finalMove('accept', t(`offers.accept.${offer.role}`, words)),
         {

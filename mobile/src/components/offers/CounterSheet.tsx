@@ -3,13 +3,13 @@ import { counterOffer, offerRoutes, quickCounters, type Offer } from '@marketpla
 import type { ReactNode } from 'react';
 import { useMove } from '../../api/moves';
 import { useLocale } from '../../lib/i18n';
+import { NoteField } from '../deals/Notes';
 import { AppText } from '../ui/AppText';
 import { Chip } from '../ui/Chips';
 import { SubmitButton } from '../ui/FormScreen';
 import { PriceField, typedPrice } from '../ui/PriceField';
 import { Sheet } from '../ui/Sheet';
 import { Row, Stack } from '../ui/Stack';
-import { TextField } from '../ui/TextField';
 import { bind, useSchemaForm } from '../ui/useSchemaForm';
 import { differenceOf } from './OfferPrices';
 
@@ -62,14 +62,7 @@ export function CounterSheet({ offer, onClose }: { offer: Offer; onClose: () => 
         }}
       </form.Field>
       <form.Field name="note">
-        {(field) => (
-          <TextField
-            label={t('deals.note')}
-            optional
-            onSubmitEditing={submission.submit}
-            {...bind(field)}
-          />
-        )}
+        {(field) => <NoteField reader={offer.senderName} {...bind(field)} />}
       </form.Field>
       <form.Subscribe selector={({ values }) => centsOf(values.priceCents)}>
         {(price) => (

@@ -1,11 +1,13 @@
-import { standingPriceCents } from '@marketplace/contract/offerFlow';
 import type { Offer } from '@marketplace/contract/offers';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useCategories } from '../../api/categories';
 import { useLocale } from '../../lib/i18n';
+import { breakpoints } from '../../styles/themes';
 import { ChatButton } from '../chat/ChatButton';
 import { DealLayout } from '../deals/DealLayout';
 import { Gallery } from '../deals/Gallery';
+import { StoreNote } from '../deals/Notes';
 import { StoreLine } from '../deals/StoreLine';
 import { Timeline } from '../deals/Timeline';
 import { TurnBanner } from '../deals/TurnBanner';
@@ -14,18 +16,19 @@ import { Fact, FactsBox } from '../ui/FactsBox';
 import { Stack } from '../ui/Stack';
 import { OfferPrices } from './OfferPrices';
 import { Settling } from './Settling';
-import { otherPartyOf, situationOf, standingOf } from './situation';
+import { sentenceOf, standingOf } from './standing';
 
 function OfferFacts({ offer }: { offer: Offer }): ReactNode {
   const { t, language } = useLocale();
   const category = useCategories('offer').data?.find(({ id }) => id === offer.categoryId);
   return (
     <FactsBox title={t('offers.details')}>
-      {offer.role === 'store' && <Fact label={t('offers.seller')} value={offer.senderName} />}
-      {category && <Fact label={t('offers.category')} value={category.names[language]} />}
-      {offer.role === 'sender' && offer.stage !== 'to_settle' && (
+      {offer.role === 'sender' ? (
         <StoreLine store={offer.store} streetAddress={offer.storeStreetAddress} />
+      ) : (
+        <Fact label={t('offers.seller')} value={offer.senderName} />
       )}
+      {category && <Fact label={t('drafts.category')} value={category.names[language]} />}
     </FactsBox>
   );
 }
@@ -33,33 +36,33 @@ function OfferFacts({ offer }: { offer: Offer }): ReactNode {
 export function OfferDetail({ offer }: { offer: Offer }): ReactNode {
   const locale = useLocale();
   const { t } = locale;
-  const names = { sender: offer.senderName, store: offer.store.name, system: t('app.name') };
-  const sentence = t(`offers.turn.${offer.role}.${situationOf(offer)}`, {
-    name: otherPartyOf(offer),
-    price: standingPriceCents(offer),
-  });
+  const { condition, role } = offer;
+  const settling = offer.stage === 'to_settle' && <Settling offer={offer} />;
+  const isWide = useWindowDimensions().width >= breakpoints.tablet;
 
   return (
     <>
-      <TurnBanner standing={standingOf(offer, locale)} sentence={sentence} />
-      {/* By now both know the item, so what is left to do comes before its photos. */}
-      {offer.stage === 'to_settle' && <Settling offer={offer} />}
+      <TurnBanner standing={standingOf(offer, locale)} sentence={sentenceOf(offer, locale)} />
+      {/* By now both know the item, so what is left to do comes before its photos, or beside them. */}
+      {!isWide && settling}
       <DealLayout picture={<Gallery photos={offer.photos} />}>
+        {isWide && settling}
         <OfferPrices offer={offer} />
+        <StoreNote note={offer.storeNote} />
         <Stack gap="sm">
           <Heading size="heading">{offer.title}</Heading>
-          <AppText color="muted">{t(`offers.condition.${offer.condition}`)}</AppText>
+          <AppText color="muted">
+            {`${t(`offers.condition.${condition}`)} · ${t(`sell.conditionMeans.${condition}`)}`}
+          </AppText>
           {offer.description !== '' && <AppText selectable>{offer.description}</AppText>}
         </Stack>
-        {offer.storeNote && (
-          <FactsBox title={t('offers.storeNote')}>
-            <AppText selectable>{offer.storeNote}</AppText>
-          </FactsBox>
+        {!(settling && role === 'sender') && (
+          <ChatButton contextType="offer" contextId={offer.id} />
         )}
-        <ChatButton contextType="offer" contextId={offer.id} />
         <Timeline
           entries={offer.timeline}
-          describe={({ move, by }) => t(`offers.timeline.${move}`, { name: names[by] })}
+          describe={(move) => t(`offers.timeline.${move}`)}
+          parties={{ sender: offer.senderName, store: offer.store.name }}
         />
         <OfferFacts offer={offer} />
       </DealLayout>

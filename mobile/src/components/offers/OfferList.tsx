@@ -8,33 +8,30 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useOffers } from '../../api/offers';
 import { useLocale } from '../../lib/i18n';
-import { AppText } from '../ui/AppText';
-import { Badge } from '../ui/Badge';
-import { ListRow } from '../ui/ListRow';
+import { DealRow } from '../deals/DealRow';
 import { PagedList } from '../ui/PagedList';
-import { Thumbnail } from '../ui/RemotePhoto';
-import { Row } from '../ui/Stack';
 import type { EmptyStateProps } from '../ui/States';
-import { standingOf } from './situation';
+import { otherPartyOf, standingOf } from './standing';
 
 const OfferRow = memo(function OfferRow({ offer }: { offer: OfferSummary }): ReactNode {
   const locale = useLocale();
   const { navigate } = useNavigation();
-  const isSender = offer.role === 'sender';
-  const about = isSender ? offer.store.name : locale.t(`offers.condition.${offer.condition}`);
+  const isInbox = offer.role === 'store';
+  // An offer is judged by its condition. Later it is found by the name of whoever walks in.
+  const about =
+    isInbox && offer.stage === 'needs_reply'
+      ? locale.t(`offers.condition.${offer.condition}`)
+      : otherPartyOf(offer);
   return (
-    <ListRow
-      leading={<Thumbnail photo={offer.cover} />}
+    <DealRow
+      cover={offer.cover}
       title={offer.title}
-      subtitle={`${about} · ${locale.age(offer.updatedAt)}`}
+      facts={[about, locale.age(offer.updatedAt)]}
+      priceCents={standingPriceCents(offer)}
+      // In the inbox the filter says the same, except under Done.
+      standing={isInbox && offer.stage !== 'done' ? undefined : standingOf(offer, locale)}
       onPress={() => navigate('Offer', { id: offer.id })}
-    >
-      <Row wrap>
-        <AppText bold>{locale.euros(standingPriceCents(offer))}</AppText>
-        {/* In the inbox the filter says the same, except under Done. */}
-        {(isSender || offer.stage === 'done') && <Badge {...standingOf(offer, locale)} />}
-      </Row>
-    </ListRow>
+    />
   );
 });
 

@@ -1,4 +1,3 @@
-import { judgeMove } from '@marketplace/contract/flow';
 import {
   offerFlow,
   settlementMethods,
@@ -11,13 +10,14 @@ import { useAccount } from '../../api/account';
 import { useMove } from '../../api/moves';
 import { useLocale } from '../../lib/i18n';
 import { useOnline } from '../../lib/online';
-import { MoveButtons } from '../deals/MoveButtons';
+import { ChatButton } from '../chat/ChatButton';
+import { allowedMoves, MoveButtons } from '../deals/MoveButtons';
 import { MoveSheet } from '../deals/MoveSheet';
 import { StoreLine } from '../deals/StoreLine';
 import { AppText, ErrorText } from '../ui/AppText';
 import { FactsBox } from '../ui/FactsBox';
 import { SwitchRow } from '../ui/SwitchRow';
-import { otherPartyOf } from './situation';
+import { otherPartyOf } from './standing';
 
 function WalletConsent({ offer }: { offer: Offer }): ReactNode {
   const { t } = useLocale();
@@ -36,23 +36,25 @@ function WalletConsent({ offer }: { offer: Offer }): ReactNode {
   );
 }
 
-function SettleButtons({ offer }: { offer: Offer }): ReactNode {
+export function SettleButtons({ offer }: { offer: Offer }): ReactNode {
   const { t } = useLocale();
   const settle = useMove('offer', offerRoutes.settleOffer);
   const balance = useAccount().walletBalanceCents;
   const words = { price: standingPriceCents(offer), name: otherPartyOf(offer), balance };
+  const likely = offer.walletAllowed ? 'wallet' : 'in_person';
   return (
     <MoveButtons<OfferMove>
-      judge={(move) => judgeMove(offerFlow, offer, move, offer.role)}
+      allowed={allowedMoves(offerFlow, offer)}
       choices={settlementMethods.map((method) => ({
         move: `settle_${method}`,
         label: t(`offers.settle.${method}.label`, words),
-        kind: method === 'wallet' && offer.walletAllowed ? 'primary' : 'outline',
+        kind: method === likely ? 'ink' : 'outline',
         sheet: (onClose) => (
           <MoveSheet
             title={t(`offers.settle.${method}.question`, words)}
             message={t(`offers.settle.${method}.message`, words)}
             confirmLabel={t(`offers.settle.${method}.label`, words)}
+            reader={words.name}
             destructive={method === 'called_off'}
             requiredNoteLabel={method === 'called_off' ? t('offers.settling.reason') : undefined}
             onConfirm={({ note }) =>
@@ -73,6 +75,11 @@ export function Settling({ offer }: { offer: Offer }): ReactNode {
     return (
       <FactsBox title={t('offers.settling.whenItArrives')}>
         <SettleButtons offer={offer} />
+        {!offer.walletAllowed && (
+          <AppText size="small" color="muted">
+            {t('offers.walletNotAllowed')}
+          </AppText>
+        )}
       </FactsBox>
     );
   }
@@ -83,11 +90,11 @@ export function Settling({ offer }: { offer: Offer }): ReactNode {
         {!offer.storeStreetAddress && (
           <AppText size="small">{t('offers.settling.noAddress')}</AppText>
         )}
+        <ChatButton contextType="offer" contextId={offer.id} />
       </FactsBox>
       <FactsBox title={t('offers.settling.payment')}>
         <WalletConsent offer={offer} />
       </FactsBox>
-      <SettleButtons offer={offer} />
     </>
   );
 }

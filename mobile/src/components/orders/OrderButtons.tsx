@@ -1,5 +1,4 @@
-import { judgeMove } from '@marketplace/contract/flow';
-import { orderFlow, type OrderMove } from '@marketplace/contract/orderFlow';
+import type { OrderMove } from '@marketplace/contract/orderFlow';
 import { orderRoutes, shipmentForm, type Order } from '@marketplace/contract/orders';
 import type { ReactNode } from 'react';
 import { useMove } from '../../api/moves';
@@ -10,6 +9,7 @@ import { SubmitButton } from '../ui/FormScreen';
 import { Sheet } from '../ui/Sheet';
 import { TextField } from '../ui/TextField';
 import { bind, useSchemaForm } from '../ui/useSchemaForm';
+import { otherPartyOf } from './standing';
 
 function ShipSheet({ id, onClose }: { id: string; onClose: () => void }): ReactNode {
   const { t } = useLocale();
@@ -36,21 +36,21 @@ function ShipSheet({ id, onClose }: { id: string; onClose: () => void }): ReactN
   );
 }
 
-export function hasButtons(order: Order): boolean {
-  return (['ship', 'deliver', 'cancel'] as const).some(
-    (move) => judgeMove(orderFlow, order, move, order.role).outcome === 'allowed',
-  );
-}
-
-export function OrderButtons({ order }: { order: Order }): ReactNode {
+export function OrderButtons({
+  order,
+  allowed,
+}: {
+  order: Order;
+  allowed: OrderMove[];
+}): ReactNode {
   const { t } = useLocale();
   const deliver = useMove('order', orderRoutes.deliverOrder);
   const cancel = useMove('order', orderRoutes.cancelOrder);
   const params = { id: order.id };
-  const words = { total: order.totalCents, name: order.buyerName };
+  const words = { total: order.totalCents, name: otherPartyOf(order) };
   return (
-    <MoveButtons<OrderMove>
-      judge={(move) => judgeMove(orderFlow, order, move, order.role)}
+    <MoveButtons
+      allowed={allowed}
       choices={[
         {
           move: 'ship',
@@ -67,6 +67,7 @@ export function OrderButtons({ order }: { order: Order }): ReactNode {
               title={t('orders.deliver.question')}
               message={t('orders.deliver.message', words)}
               confirmLabel={t('orders.deliver.label')}
+              reader={words.name}
               onConfirm={(body) => deliver.mutateAsync({ params, body })}
               onClose={onClose}
             />
@@ -84,6 +85,7 @@ export function OrderButtons({ order }: { order: Order }): ReactNode {
                 order.paidAt ? 'orders.cancel.andRefund' : 'orders.cancel.label',
                 words,
               )}
+              reader={words.name}
               onConfirm={(body) => cancel.mutateAsync({ params, body })}
               onClose={onClose}
             />

@@ -1,4 +1,3 @@
-import { addressLines } from '@marketplace/contract/addresses';
 import type { Order, SiblingOrder } from '@marketplace/contract/orders';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -7,6 +6,7 @@ import { useLocale } from '../../lib/i18n';
 import { useOnline } from '../../lib/online';
 import { Totals } from '../cart/Totals';
 import { ChatButton } from '../chat/ChatButton';
+import { AddressText } from '../deals/AddressText';
 import { DealLayout } from '../deals/DealLayout';
 import { StoreLine } from '../deals/StoreLine';
 import { Timeline } from '../deals/Timeline';
@@ -80,29 +80,22 @@ export function OrderDetail({ order }: { order: Order }): ReactNode {
   const locale = useLocale();
   const { t } = locale;
   const { addressSnapshot: address, trackingNumber } = order;
-  const names = {
-    buyer: order.buyerName,
-    store: order.store.name,
-    admin: t('support.title'),
-    system: t('app.name'),
-  };
   return (
     <>
       <TurnBanner standing={standingOf(order, locale)} sentence={sentenceOf(order, locale)} />
       <DealLayout picture={<Goods order={order} />}>
+        <FactsBox title={t('orders.shipTo')}>
+          <AddressText address={address} />
+          {trackingNumber && <Fact label={t('orders.trackingNumber')} value={trackingNumber} />}
+        </FactsBox>
         <Stack gap="sm">
           {order.paidAt && <ReceiptButton order={order} />}
           <ChatButton contextType="order" contextId={order.id} />
         </Stack>
-        <FactsBox title={t('orders.shipTo')}>
-          <AppText selectable>
-            {addressLines(address, t(`countries.${address.country}`)).join('\n')}
-          </AppText>
-          {trackingNumber && <Fact label={t('orders.trackingNumber')} value={trackingNumber} />}
-        </FactsBox>
         <Timeline
           entries={order.timeline}
-          describe={({ move, by }) => t(`orders.timeline.${move}`, { name: names[by] })}
+          describe={(move) => t(`orders.timeline.${move}`)}
+          parties={{ buyer: order.buyerName, store: order.store.name }}
         />
       </DealLayout>
     </>

@@ -4,36 +4,27 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useOrders } from '../../api/orders';
 import { useLocale } from '../../lib/i18n';
-import { AppText } from '../ui/AppText';
-import { Badge } from '../ui/Badge';
-import { ListRow } from '../ui/ListRow';
+import { DealRow } from '../deals/DealRow';
 import { PagedList } from '../ui/PagedList';
-import { Thumbnail } from '../ui/RemotePhoto';
-import { Row } from '../ui/Stack';
 import type { EmptyStateProps } from '../ui/States';
 import { otherPartyOf, standingOf } from './standing';
 
 const OrderRow = memo(function OrderRow({ order }: { order: OrderSummary }): ReactNode {
   const locale = useLocale();
-  const { t, euros, date } = locale;
+  const { t, date } = locale;
   const { navigate } = useNavigation();
   const { titleSnapshot: title, cover } = order.firstLine;
   const others = order.lineCount - 1;
   return (
-    <ListRow
-      leading={<Thumbnail isPublic photo={cover} />}
+    <DealRow
+      isPublic
+      cover={cover}
       title={others > 0 ? t('orders.andMore', { title, others }) : title}
-      subtitle={`${otherPartyOf(order)} · ${date(order.createdAt)}`}
+      facts={[otherPartyOf(order), `#${order.number}`, date(order.createdAt)]}
+      priceCents={order.totalCents}
+      standing={standingOf(order, locale)}
       onPress={() => navigate('Order', { id: order.id })}
-    >
-      <Row wrap>
-        <AppText bold>{euros(order.totalCents)}</AppText>
-        <Badge {...standingOf(order, locale)} />
-        <AppText size="small" color="muted">
-          #{order.number}
-        </AppText>
-      </Row>
-    </ListRow>
+    />
   );
 });
 

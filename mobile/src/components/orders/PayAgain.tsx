@@ -11,6 +11,7 @@ import { useLocale } from '../../lib/i18n';
 import { useOnline } from '../../lib/online';
 import { visitPaymentPage } from '../../lib/paymentPage';
 import { clientKind } from '../../lib/providerPage';
+import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { SubmitButton } from '../ui/FormScreen';
 import { Sheet } from '../ui/Sheet';
@@ -54,6 +55,11 @@ function PaySheet({ order, payment, onClose }: Props & { onClose: () => void }):
         submission={submission}
         label={t('checkout.pay', { total: payment.dueCents })}
       />
+      {payment.dueCents > order.totalCents && (
+        <AppText size="small" color="muted" centered>
+          {t('orders.paysSiblings')}
+        </AppText>
+      )}
     </Sheet>
   );
 }

@@ -4,6 +4,7 @@ import { useLocale } from '../../lib/i18n';
 import { AppText, ErrorText } from '../ui/AppText';
 import { ListRow } from '../ui/ListRow';
 import { Thumbnail } from '../ui/RemotePhoto';
+import { Row } from '../ui/Stack';
 
 interface Props {
   title: string;
@@ -19,12 +20,11 @@ export function PricedLine({ title, line, problem, leftOut }: Props): ReactNode 
   const { euros } = useLocale();
   const { cover, unitPriceCents, quantity } = line;
   return (
-    <ListRow
-      leading={<Thumbnail isPublic photo={cover} />}
-      title={title}
-      subtitle={`${quantity} × ${euros(unitPriceCents)}`}
-      trailing={!leftOut && <AppText bold>{euros(quantity * unitPriceCents)}</AppText>}
-    >
+    <ListRow leading={<Thumbnail isPublic photo={cover} />} title={<AppText bold>{title}</AppText>}>
+      <Row spread wrap gap="xs">
+        <AppText size="small" color="muted">{`${quantity} × ${euros(unitPriceCents)}`}</AppText>
+        {!leftOut && <AppText bold>{euros(quantity * unitPriceCents)}</AppText>}
+      </Row>
       <ErrorText>{problem}</ErrorText>
     </ListRow>
   );

@@ -6,7 +6,6 @@ import { showsOriginals } from '../../lib/photos/file';
 import type { PhotoTile } from '../../lib/photos/tiles';
 import type { UploadQueue } from '../../lib/photos/uploadQueue';
 import { AppText } from '../ui/AppText';
-import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import { AnyPhoto, type ShownPhoto } from './AnyPhoto';
@@ -55,7 +54,13 @@ export const Tile = memo(function Tile(props: Props): ReactNode {
         )}
       </Touchable>
       <View style={styles.foot}>
-        {index === 0 && !failed && <Badge label={t('photos.cover')} />}
+        {index === 0 && !failed && (
+          <View style={styles.cover}>
+            <AppText size="caption" bold color="onScrim" maxFontSizeMultiplier={1.2}>
+              {t('photos.cover')}
+            </AppText>
+          </View>
+        )}
         {underWay && (
           <View
             accessible
@@ -113,6 +118,12 @@ const styles = StyleSheet.create((theme) => ({
     gap: theme.space.xs,
     alignItems: 'flex-start',
     pointerEvents: 'none',
+  },
+  cover: {
+    paddingHorizontal: theme.space.sm,
+    paddingVertical: 2,
+    borderRadius: theme.radius.pill,
+    backgroundColor: theme.colors.scrim,
   },
   track: {
     alignSelf: 'stretch',

@@ -38,17 +38,20 @@ export function TileGrid({ tiles, queue, isPublic }: Props): ReactNode {
     return (
       <>
         <Button
+          compact
           kind="link"
           label={t('photos.moveEarlier')}
           disabled={index === 0}
           onPress={moveTo(index - 1)}
         />
         <Button
+          compact
           kind="outline"
           label={t(index === 0 ? 'photos.cover' : 'photos.makeCover')}
           onPress={moveTo(0)}
         />
         <Button
+          compact
           kind="link"
           label={t('photos.moveLater')}
           disabled={index === tiles.length - 1}

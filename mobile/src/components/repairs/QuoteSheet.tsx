@@ -1,9 +1,10 @@
-import { repairQuote, repairRoutes } from '@marketplace/contract/repairs';
+import { repairQuote, repairRoutes, type Repair } from '@marketplace/contract/repairs';
 import { useRef, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 import { z } from 'zod';
 import { useMove } from '../../api/moves';
 import { useLocale } from '../../lib/i18n';
+import { NoteField } from '../deals/Notes';
 import { SubmitButton } from '../ui/FormScreen';
 import { PriceField, typedPrice } from '../ui/PriceField';
 import { Sheet } from '../ui/Sheet';
@@ -19,10 +20,10 @@ const quoteForm = {
 };
 
 export function QuoteSheet({
-  repairId: id,
+  repair: { id, requesterName },
   onClose,
 }: {
-  repairId: string;
+  repair: Repair;
   onClose: () => void;
 }): ReactNode {
   const { t } = useLocale();
@@ -43,7 +44,7 @@ export function QuoteSheet({
         )}
       </form.Field>
       <form.Field name="note">
-        {(field) => <TextField optional label={t('deals.note')} {...bind(field)} />}
+        {(field) => <NoteField reader={requesterName} {...bind(field)} />}
       </form.Field>
       <SubmitButton submission={submission} label={t('repairs.quote.send')} />
     </Sheet>

@@ -1,10 +1,11 @@
-import { addressLines } from '@marketplace/contract/addresses';
 import { deviceName, type Repair } from '@marketplace/contract/repairs';
 import type { ReactNode } from 'react';
 import { useLocale } from '../../lib/i18n';
 import { ChatButton } from '../chat/ChatButton';
+import { AddressText } from '../deals/AddressText';
 import { DealLayout } from '../deals/DealLayout';
 import { Gallery } from '../deals/Gallery';
+import { StoreNote } from '../deals/Notes';
 import { StoreLine } from '../deals/StoreLine';
 import { Timeline } from '../deals/Timeline';
 import { TurnBanner } from '../deals/TurnBanner';
@@ -12,24 +13,20 @@ import { AppText, Heading } from '../ui/AppText';
 import { Fact, FactsBox } from '../ui/FactsBox';
 import { Figure, Figures } from '../ui/Figures';
 import { Stack } from '../ui/Stack';
-import { otherPartyOf, standingOf } from './standing';
+import { sentenceOf, standingOf } from './standing';
 
 function Handover({ repair }: { repair: Repair }): ReactNode {
   const { t, date } = useLocale();
   const { pickupAddress: address, preferredDate } = repair;
   return (
     <FactsBox title={t(`repairs.service.${repair.serviceType}`)}>
-      {preferredDate && <Fact label={t('repairs.preferredDate')} value={date(preferredDate)} />}
-      {address && (
-        <AppText selectable>
-          {addressLines(address, t(`countries.${address.country}`)).join('\n')}
-        </AppText>
-      )}
       {repair.role === 'requester' ? (
         <StoreLine store={repair.store} streetAddress={repair.storeStreetAddress} />
       ) : (
         <Fact label={t('repairs.customer')} value={repair.requesterName} />
       )}
+      {preferredDate && <Fact label={t('repairs.preferredDate')} value={date(preferredDate)} />}
+      {address && <AddressText address={address} />}
     </FactsBox>
   );
 }
@@ -37,24 +34,11 @@ function Handover({ repair }: { repair: Repair }): ReactNode {
 export function RepairDetail({ repair }: { repair: Repair }): ReactNode {
   const locale = useLocale();
   const { t, euros } = locale;
-  const { quoteCents, quoteEtaDays, role, status, storeNote } = repair;
-  const platform = t('app.name');
-  const names = {
-    requester: repair.requesterName,
-    store: repair.store.name,
-    system: platform,
-    admin: platform,
-  };
-  const words = { name: otherPartyOf(repair), price: quoteCents ?? 0 };
-  const isClosed = status === 'declined' || status === 'cancelled' || status === 'completed';
-  const sentence = t(
-    isClosed ? `repairs.closed.${status}` : `repairs.turn.${role}.${status}`,
-    words,
-  );
+  const { quoteCents, quoteEtaDays } = repair;
 
   return (
     <>
-      <TurnBanner standing={standingOf(repair, locale)} sentence={sentence} />
+      <TurnBanner standing={standingOf(repair, locale)} sentence={sentenceOf(repair, locale)} />
       <DealLayout picture={<Gallery photos={repair.photos} />}>
         {quoteCents !== null && quoteEtaDays !== null && (
           <Figures>
@@ -65,20 +49,17 @@ export function RepairDetail({ repair }: { repair: Repair }): ReactNode {
             />
           </Figures>
         )}
+        <StoreNote note={repair.storeNote} />
         <Stack gap="sm">
           <Heading size="heading">{deviceName(repair)}</Heading>
           <AppText selectable>{repair.issue}</AppText>
         </Stack>
-        {storeNote && (
-          <FactsBox title={t('offers.storeNote')}>
-            <AppText selectable>{storeNote}</AppText>
-          </FactsBox>
-        )}
         <Handover repair={repair} />
         <ChatButton contextType="repair" contextId={repair.id} />
         <Timeline
           entries={repair.timeline}
-          describe={({ move, by }) => t(`repairs.timeline.${move}`, { name: names[by] })}
+          describe={(move) => t(`repairs.timeline.${move}`)}
+          parties={{ requester: repair.requesterName, store: repair.store.name }}
         />
       </DealLayout>
     </>

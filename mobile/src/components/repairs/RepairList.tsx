@@ -4,29 +4,22 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useRepairs } from '../../api/repairs';
 import { useLocale } from '../../lib/i18n';
-import { AppText } from '../ui/AppText';
-import { Badge } from '../ui/Badge';
-import { ListRow } from '../ui/ListRow';
+import { DealRow } from '../deals/DealRow';
 import { PagedList } from '../ui/PagedList';
-import { Thumbnail } from '../ui/RemotePhoto';
-import { Row } from '../ui/Stack';
 import { otherPartyOf, standingOf } from './standing';
 
 const RepairRow = memo(function RepairRow({ repair }: { repair: RepairSummary }): ReactNode {
   const locale = useLocale();
   const { navigate } = useNavigation();
   return (
-    <ListRow
-      leading={<Thumbnail photo={repair.cover} />}
+    <DealRow
+      cover={repair.cover}
       title={deviceName(repair)}
-      subtitle={`${otherPartyOf(repair)} · ${locale.age(repair.updatedAt)}`}
+      facts={[otherPartyOf(repair), locale.age(repair.updatedAt)]}
+      priceCents={repair.quoteCents}
+      standing={standingOf(repair, locale)}
       onPress={() => navigate('Repair', { id: repair.id })}
-    >
-      <Row wrap>
-        {repair.quoteCents !== null && <AppText bold>{locale.euros(repair.quoteCents)}</AppText>}
-        <Badge {...standingOf(repair, locale)} />
-      </Row>
-    </ListRow>
+    />
   );
 });
 

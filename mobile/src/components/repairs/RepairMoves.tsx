@@ -1,5 +1,4 @@
-import { judgeMove } from '@marketplace/contract/flow';
-import { repairFlow, type RepairMove } from '@marketplace/contract/repairFlow';
+import type { RepairMove } from '@marketplace/contract/repairFlow';
 import { repairRoutes, type Repair } from '@marketplace/contract/repairs';
 import type { ReactNode } from 'react';
 import { useMove } from '../../api/moves';
@@ -23,10 +22,12 @@ interface SheetProps {
 function RepairMoveSheet({ repair, move, label, onClose }: SheetProps): ReactNode {
   const { t } = useLocale();
   const write = useMove('repair', repairRoutes[`${move}Repair`]);
+  const words = { name: otherPartyOf(repair), price: repair.quoteCents ?? 0 };
   return (
     <MoveSheet
-      title={label}
-      message={t(`repairs.moves.${move}.message`, { name: otherPartyOf(repair) })}
+      title={t(`repairs.moves.${move}.question`, words)}
+      message={t(`repairs.moves.${move}.message`, words)}
+      reader={words.name}
       confirmLabel={label}
       destructive={ending.some((one) => one === move)}
       onConfirm={(body) => write.mutateAsync({ params: { id: repair.id }, body })}
@@ -35,7 +36,13 @@ function RepairMoveSheet({ repair, move, label, onClose }: SheetProps): ReactNod
   );
 }
 
-export function RepairMoves({ repair }: { repair: Repair }): ReactNode {
+export function RepairMoves({
+  repair,
+  allowed,
+}: {
+  repair: Repair;
+  allowed: RepairMove[];
+}): ReactNode {
   const { t } = useLocale();
 
   function choice(move: PlainMove): MoveChoice<RepairMove> {
@@ -48,14 +55,14 @@ export function RepairMoves({ repair }: { repair: Repair }): ReactNode {
   }
 
   return (
-    <MoveButtons<RepairMove>
-      judge={(move) => judgeMove(repairFlow, repair, move, repair.role)}
+    <MoveButtons
+      allowed={allowed}
       choices={[
         {
           move: 'quote',
           label: t('repairs.quote.open'),
           kind: 'primary',
-          sheet: (onClose) => <QuoteSheet repairId={repair.id} onClose={onClose} />,
+          sheet: (onClose) => <QuoteSheet repair={repair} onClose={onClose} />,
         },
         ...onward.map((move) => ({ ...choice(move), kind: 'primary' as const })),
         ...ending.map(choice),

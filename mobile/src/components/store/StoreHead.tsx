@@ -10,7 +10,10 @@ import { VerifiedBadge } from '../ui/Badge';
 import { Button, IconButton } from '../ui/Button';
 import { Row, Stack } from '../ui/Stack';
 
-/** The owner's store, the way to its details, and why it cannot trade if it cannot. */
+/**
+ * The owner's store, the way to its details, and why it cannot trade if it cannot.
+ * It does not scroll, so its text grows little, to leave the tabs their room.
+ */
 export function StoreHead(): ReactNode {
   const { t } = useLocale();
   const { navigate } = useNavigation();
@@ -24,7 +27,9 @@ export function StoreHead(): ReactNode {
       <Row gap="md">
         <Avatar name={name} logoKey={logoKey} />
         <Row fill gap="xs">
-          <Heading numberOfLines={1}>{name}</Heading>
+          <Heading size="body" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+            {name}
+          </Heading>
           {status === 'verified' && <VerifiedBadge />}
         </Row>
         <IconButton
@@ -35,15 +40,19 @@ export function StoreHead(): ReactNode {
       </Row>
       {status !== 'verified' && (
         <Stack gap="sm" role="status" style={styles.notice}>
-          <AppText bold color={status === 'suspended' ? 'danger' : 'text'}>
+          <AppText
+            bold
+            color={status === 'suspended' ? 'danger' : 'text'}
+            maxFontSizeMultiplier={1.3}
+          >
             {t(`myStore.${status}`)}
           </AppText>
-          {/* This does not scroll, so it must leave the tabs their room. */}
           <AppText size="small" maxFontSizeMultiplier={1.3}>
             {t(`myStore.${status}Hint`)}
           </AppText>
           {status === 'suspended' && (
             <Button
+              compact
               kind="outline"
               label={t('support.write')}
               onPress={() => navigate('NewTicket', { subject: t('myStore.suspended') })}

@@ -3,10 +3,9 @@ import { text, type Text } from '@marketplace/contract/texts';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { useLocale } from '../../lib/i18n';
+import { StoreLine } from '../deals/StoreLine';
 import { AppText } from '../ui/AppText';
-import { Avatar } from '../ui/Avatar';
-import { VerifiedBadge } from '../ui/Badge';
-import { Row, Stack } from '../ui/Stack';
+import { Stack } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
 
 /** Rounded up, since "within" is a promise. */
@@ -21,25 +20,15 @@ function replyTime(seconds: number): Text {
 export function StoreFacts({ store }: { store: Store }): ReactNode {
   const { t } = useLocale();
   return (
-    <Row fill gap="md">
-      <Avatar name={store.name} logoKey={store.logoKey} />
-      <Stack fill gap="none">
-        <Row gap="xs">
-          <AppText bold numberOfLines={2}>
-            {store.name}
-          </AppText>
-          <VerifiedBadge />
-        </Row>
-        <AppText size="small" color="muted">
-          {`${store.city}, ${t(`countries.${store.country}`)}`}
-        </AppText>
+    <Stack fill>
+      <StoreLine store={store}>
         {store.usualReplySeconds !== null && (
           <AppText size="small" color="success">
             {t(replyTime(store.usualReplySeconds))}
           </AppText>
         )}
-      </Stack>
-    </Row>
+      </StoreLine>
+    </Stack>
   );
 }
 

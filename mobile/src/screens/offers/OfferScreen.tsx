@@ -4,14 +4,13 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import type { ReactNode } from 'react';
 import { useOffer } from '../../api/offers';
 import { DealSkeleton } from '../../components/deals/DealLayout';
-import { useMarkSeen } from '../../components/notifications/useMarkSeen';
+import { DealScreen } from '../../components/deals/DealScreen';
 import { AnswerButtons } from '../../components/offers/AnswerButtons';
 import { NextOffer } from '../../components/offers/NextOffer';
 import { OfferDetail } from '../../components/offers/OfferDetail';
+import { SettleButtons } from '../../components/offers/Settling';
 import { DisputePayment } from '../../components/support/DisputePayment';
 import { Button } from '../../components/ui/Button';
-import { Screen } from '../../components/ui/Screen';
-import { Awaiting } from '../../components/ui/States';
 import { useLocale } from '../../lib/i18n';
 
 function SendAgain({ id }: { id: string }): ReactNode {
@@ -25,28 +24,26 @@ function SendAgain({ id }: { id: string }): ReactNode {
   );
 }
 
-/** What the reader is most likely to do next stays under their thumb. */
 function footerOf(offer: Offer): ReactNode {
   const { id, role, stage } = offer;
   if (stage === 'needs_reply' || (stage === 'waiting' && role === 'sender')) {
     return <AnswerButtons key={stage} offer={offer} />;
   }
   if (role === 'store') return <NextOffer afterId={id} />;
+  if (stage === 'to_settle') return <SettleButtons offer={offer} />;
   if (offer.settlement?.method === 'in_person') return <DisputePayment offer={offer} />;
   return canSendAgain(offer) && <SendAgain id={id} />;
 }
 
 export default function OfferScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
-  const query = useOffer(route.params.id);
-  useMarkSeen(query.data?.id);
-  const offer = query.data;
   return (
-    <Screen key={route.params.id} width="grid" footer={offer && footerOf(offer)}>
-      {offer ? (
-        <OfferDetail offer={offer} />
-      ) : (
-        <Awaiting query={query} skeleton={<DealSkeleton />} />
-      )}
-    </Screen>
+    <DealScreen
+      query={useOffer(route.params.id)}
+      skeleton={<DealSkeleton />}
+      titleOf={({ title }) => title}
+      footerOf={footerOf}
+    >
+      {(offer) => <OfferDetail offer={offer} />}
+    </DealScreen>
   );
 }

@@ -5,7 +5,7 @@ import { useShoppingCart } from '../../api/cart';
 import { usePaymentMethods } from '../../api/orders';
 import { CheckoutForm } from '../../components/orders/CheckoutForm';
 import { Screen } from '../../components/ui/Screen';
-import { RowsSkeleton } from '../../components/ui/Skeleton';
+import { BoxesSkeleton } from '../../components/ui/Skeleton';
 import { Awaiting, EmptyState } from '../../components/ui/States';
 import { useLocale } from '../../lib/i18n';
 
@@ -20,7 +20,7 @@ export default function CheckoutScreen(): ReactNode {
   if (!cart.data || !methods.data) {
     return (
       <Screen>
-        <Awaiting query={cart.data ? methods : cart} skeleton={<RowsSkeleton />} />
+        <Awaiting query={cart.data ? methods : cart} skeleton={<BoxesSkeleton />} />
       </Screen>
     );
   }

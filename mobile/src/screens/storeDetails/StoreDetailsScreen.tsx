@@ -5,7 +5,7 @@ import { useAccount } from '../../api/account';
 import { useCreateStore, useEditStore, useOwnStore } from '../../api/ownStore';
 import { StoreForm } from '../../components/store/StoreForm';
 import { Screen } from '../../components/ui/Screen';
-import { RowsSkeleton } from '../../components/ui/Skeleton';
+import { BoxesSkeleton } from '../../components/ui/Skeleton';
 import { Awaiting } from '../../components/ui/States';
 import { useLocale } from '../../lib/i18n';
 import { showToast } from '../../lib/toasts';
@@ -28,7 +28,7 @@ export default function StoreDetailsScreen(): ReactNode {
   if (storeId && !query.data && create.isIdle) {
     return (
       <Screen>
-        <Awaiting query={query} skeleton={<RowsSkeleton />} />
+        <Awaiting query={query} skeleton={<BoxesSkeleton />} />
       </Screen>
     );
   }

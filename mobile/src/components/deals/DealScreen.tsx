@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useLayoutEffect, type ReactNode } from 'react';
+import { useMarkSeen } from '../notifications/useMarkSeen';
+import { Screen } from '../ui/Screen';
+import { Awaiting } from '../ui/States';
+
+interface Props<Deal> {
+  query: UseQueryResult<Deal>;
+  skeleton: ReactNode;
+  /** For the top bar, which stays in view. */
+  titleOf: (deal: Deal) => string;
+  /** What the reader is most likely to do next, which stays under their thumb. */
+  footerOf: (deal: Deal) => ReactNode;
+  children: (deal: Deal) => ReactNode;
+}
+
+/** The frame of an offer, a repair or an order. */
+export function DealScreen<Deal extends { id: string }>({
+  query,
+  skeleton,
+  titleOf,
+  footerOf,
+  children,
+}: Props<Deal>): ReactNode {
+  const navigation = useNavigation();
+  const deal = query.data;
+  useMarkSeen(deal?.id);
+  const headerTitle = deal && titleOf(deal);
+  useLayoutEffect(() => navigation.setOptions({ headerTitle }), [navigation, headerTitle]);
+
+  return (
+    <Screen key={deal?.id} width="grid" footer={deal && footerOf(deal)}>
+      {deal ? children(deal) : <Awaiting query={query} skeleton={skeleton} />}
+    </Screen>
+  );
+}
