@@ -95,8 +95,13 @@ const log = createLog('error', { write: (line) => loggedErrors.push(line) });
 const server = await startTestServer({}, { log });
 const untouched = await buildWorld(server);
 
-/** Validation gives these before any handler runs, so they are the same for either party. */
-const validationCodes = ['errors.invalid', 'errors.unreadable', 'errors.tooLarge'];
+/** Validation and the reading of a cursor give these, whichever party asks. */
+const validationCodes = [
+  'errors.invalid',
+  'errors.unreadable',
+  'errors.tooLarge',
+  'fields.invalid',
+];
 
 let spare: World | undefined;
 
