@@ -78,9 +78,8 @@ function SpokenCount({ useCount, spoken }: TabCount): ReactNode {
   return count > 0 && <View role="img" aria-label={t(spoken, { count })} style={unseen} />;
 }
 
-// A fifth of a phone's width, less the tab's padding, is too narrow for "Nachrichten", and
-// leaves it no room to grow.
-const intoTabPadding = { marginHorizontal: -5, maxWidth: 120 };
+// A fifth of a small phone's width is too narrow for "Winkelwagen", and leaves it no room to grow.
+const pastTabEdges = { marginHorizontal: -10, maxWidth: 120 };
 
 function TabLabel({ label, focused }: { label: TextKey; focused: boolean }): ReactNode {
   const { t } = useLocale();
@@ -91,7 +90,7 @@ function TabLabel({ label, focused }: { label: TextKey; focused: boolean }): Rea
       color={focused ? 'text' : 'muted'}
       numberOfLines={1}
       maxFontSizeMultiplier={1}
-      style={intoTabPadding}
+      style={pastTabEdges}
     >
       {t(label)}
     </AppText>

@@ -36,7 +36,7 @@ const styles = StyleSheet.create((theme) => ({
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.space.sm },
   figure: {
     flexGrow: 1,
-    minWidth: '45%',
+    minWidth: '48%',
     padding: theme.space.md,
     borderRadius: theme.radius.box,
     backgroundColor: theme.colors.surface,
