@@ -1,10 +1,14 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import font from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf';
+import createIconSet from '@expo/vector-icons/createIconSet';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import type { Color } from '../../styles/themes';
+import { iconGlyphs } from './iconGlyphs';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = keyof typeof iconGlyphs;
+
+const Ionicons = createIconSet(iconGlyphs, 'ionicons', font);
 
 interface Props {
   name: IconName;
