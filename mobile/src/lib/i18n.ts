@@ -1,13 +1,8 @@
-import './languageSupport';
 import {
   fallbackLanguage,
   firstSpokenLanguage,
   type Language,
 } from '@marketplace/contract/languages';
-import de from '@marketplace/contract/locales/de';
-import en from '@marketplace/contract/locales/en';
-import fr from '@marketplace/contract/locales/fr';
-import nl from '@marketplace/contract/locales/nl';
 import { formatEuros } from '@marketplace/contract/money';
 import { textFormats } from '@marketplace/contract/textFormats';
 import type { Text, TextKey, TextParams } from '@marketplace/contract/texts';
@@ -20,7 +15,10 @@ import localizedFormat from 'dayjs/plugin/localizedFormat';
 import relativeTime from 'dayjs/plugin/relativeTime';
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
+import { useEffect } from 'react';
 import { initReactI18next, useTranslation } from 'react-i18next';
+import { bundledTexts, fetchTexts } from './languageSupport';
+import { observable, useObservable } from './observable';
 
 dayjs.extend(localizedFormat);
 dayjs.extend(relativeTime);
@@ -71,12 +69,7 @@ export function deviceLanguage(): Language {
 
 void i18next.use(initReactI18next).init({
   lng: deviceLanguage(),
-  resources: {
-    en: { translation: en },
-    fr: { translation: fr },
-    de: { translation: de },
-    nl: { translation: nl },
-  },
+  resources: bundledTexts,
   initAsync: false,
   // React shows text as text.
   interpolation: { escapeValue: false },
@@ -88,8 +81,30 @@ for (const [name, format] of Object.entries(textFormats)) {
   );
 }
 
+const hasTexts = (language: Language): boolean =>
+  i18next.hasResourceBundle(language, 'translation');
+let wanted = deviceLanguage();
+const textsAreHere = observable(hasTexts(wanted));
+
+function switchToWanted(): void {
+  // Before the first texts there is no language to keep, and requests already name the new one.
+  if (!hasTexts(wanted) && textsAreHere.get()) return;
+  if (wanted !== i18next.language) void i18next.changeLanguage(wanted);
+  textsAreHere.set(hasTexts(wanted));
+}
+
+/** Where the texts must be fetched first, the present language stays until they are here. */
 export function setLanguage(language: Language): void {
-  if (language !== i18next.language) void i18next.changeLanguage(language);
+  wanted = language;
+  switchToWanted();
+  if (!hasTexts(language)) void fetchTexts(language).then(switchToWanted);
+}
+
+/** False in a browser until the first language has arrived. */
+export function useHasTexts(): boolean {
+  // Not sooner, or the device's language would be fetched before an account's could replace it.
+  useEffect(() => setLanguage(wanted), []);
+  return useObservable(textsAreHere);
 }
 
 /** For code outside components. */

@@ -7,7 +7,8 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useUnistyles } from 'react-native-unistyles';
 import { queryClient } from '../api/cache';
 import { ToastHost } from '../components/ui/ToastHost';
-import { useLocale } from '../lib/i18n';
+import { deviceLanguage, useHasTexts, useLocale } from '../lib/i18n';
+import { fetchTexts } from '../lib/languageSupport';
 import { useOnline } from '../lib/online';
 import { serverOrigin } from '../lib/server';
 import { useIsSignedIn } from '../lib/session';
@@ -27,6 +28,11 @@ const linking = {
 /** The first screen's own requests go first. */
 const preloadDelayMs = 1000;
 
+/** Signing out returns to the device's language, offline too. */
+async function preload(): Promise<void> {
+  await Promise.all([preloadScreens(), fetchTexts(deviceLanguage())]);
+}
+
 function useNavigationTheme(): Theme {
   const { theme, rt } = useUnistyles();
   const dark = rt.themeName === 'dark';
@@ -42,6 +48,7 @@ function useNavigationTheme(): Theme {
 }
 
 export function App(): ReactNode {
+  const hasTexts = useHasTexts();
   const locale = useLocale();
   const theme = useNavigationTheme();
   const isOnline = useOnline();
@@ -49,10 +56,11 @@ export function App(): ReactNode {
 
   useEffect(() => {
     if (!isOnline || !isSignedIn) return;
-    const timer = setTimeout(() => void preloadScreens(), preloadDelayMs);
+    const timer = setTimeout(() => void preload(), preloadDelayMs);
     return () => clearTimeout(timer);
   }, [isOnline, isSignedIn]);
 
+  if (!hasTexts) return null;
   return (
     <SafeAreaProvider>
       <QueryClientProvider client={queryClient}>

@@ -1,8 +1,9 @@
 import { lazyScreen } from '../lazyScreen';
 import { tabbed, titled } from '../options';
+import HomeScreen from './HomeScreen';
 
 export const homeTab = {
-  screen: lazyScreen(() => import('./HomeScreen')),
+  screen: HomeScreen,
   linking: '',
   options: tabbed('home.title', 'home'),
 };
