@@ -3,6 +3,7 @@ import type { Route, RouteOutput } from '@marketplace/contract/route';
 import {
   hashKey,
   keepPreviousData,
+  replaceEqualDeep,
   useInfiniteQuery,
   useMutation,
   type InfiniteData,
@@ -19,11 +20,28 @@ import { call, type CallInput } from './client';
 /** Its `data` is the items of every page so far. */
 export type Paged<Item> = UseInfiniteQueryResult<Item[]>;
 
+interface Identified {
+  id: string;
+}
+
 function allItems<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
   return pages.flatMap(({ items }) => items);
 }
 
-export function usePaged<Item>(
+/**
+ * Keeps each unchanged item the same object, so that its row is not rendered again. The library
+ * compares by place, and a row that comes or goes moves all those after it.
+ */
+function keepUnchanged(before: unknown, after: unknown): unknown {
+  // It is also asked about the pages, which no row sees.
+  if (!Array.isArray(before) || !Array.isArray(after)) return replaceEqualDeep(before, after);
+  const known = new Map(before.map((item: Identified) => [item.id, item]));
+  const items = after.map((item: Identified) => replaceEqualDeep(known.get(item.id), item));
+  const isSame = items.length === before.length && items.every((one, at) => one === before[at]);
+  return isSame ? before : items;
+}
+
+export function usePaged<Item extends Identified>(
   queryKey: QueryKey,
   readPage: (cursor: string | undefined, signal: AbortSignal) => Promise<Page<Item>>,
   /** `keepPrevious` shows the old rows while those of a new key load, as a search wants. */
@@ -35,6 +53,7 @@ export function usePaged<Item>(
     initialPageParam: null as string | null,
     getNextPageParam: ({ nextCursor }) => nextCursor,
     select: allItems<Item>,
+    structuralSharing: keepUnchanged,
     enabled,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
