@@ -38,10 +38,10 @@ test('a link survives signing in and a reload, and Back leads to the tabs', asyn
   await signIn(page, { ...sender, password: 'not the password' });
   await expect(page.getByText('The email or the password is wrong.')).toBeVisible();
   await signIn(page, sender);
-  await expect(page.getByRole('heading', { name: offer.title })).toBeVisible();
+  await expect(title(page, offer.title)).toBeVisible();
 
   await page.reload();
-  await expect(page.getByRole('heading', { name: offer.title })).toBeVisible();
+  await expect(title(page, offer.title)).toBeVisible();
   await button(page, 'Back').click();
   await expect(page.getByRole('tab', { name: 'Profile' })).toBeVisible();
 });

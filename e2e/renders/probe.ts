@@ -7,7 +7,7 @@ interface Render {
   element: Element;
   /** The number of the row that it is in. */
   row: number | undefined;
-  /** It showed that row before. Lists also reuse their elements for other rows. */
+  /** Its row read the same the last time. Lists also reuse their elements for other rows. */
   again: boolean;
 }
 declare const renders: Render[];
@@ -19,16 +19,16 @@ const keepRenders = `{
   window.renders = [];
   window.rowsIn = (element) =>
     [...element.textContent.matchAll(/Row #(\\d+)\\./g)].map(([, number]) => Number(number));
-  const rowOf = (element) => {
-    const rows = rowsIn(element);
-    if (rows.length === 0) return element.parentElement ? rowOf(element.parentElement) : undefined;
-    return rows.length === 1 ? rows[0] : undefined;
+  const rowAround = (element) => {
+    const { parentElement: parent } = element;
+    return parent && rowsIn(parent).length < 2 ? rowAround(parent) : element;
   };
-  const lastRows = new WeakMap();
+  const lastTexts = new WeakMap();
   const note = (element) => {
-    const row = rowOf(element);
-    renders.push({ element, row, again: lastRows.get(element) === row });
-    lastRows.set(element, row);
+    const around = rowAround(element);
+    const again = lastTexts.get(element) === around.textContent;
+    renders.push({ element, row: rowsIn(around)[0], again });
+    lastTexts.set(element, around.textContent);
   };
   const visit = (first) => {
     for (let fiber = first; fiber; fiber = fiber.sibling) {
@@ -65,7 +65,7 @@ async function watch(page: Page, act: () => Promise<unknown>): Promise<void> {
   await settle(page);
 }
 
-/** The rows that `act` renders, and those of them that were already shown. */
+/** The rows that `act` renders, and those of them that read as they did before. */
 export async function rowsRendered(
   page: Page,
   act: () => Promise<unknown>,
@@ -109,6 +109,6 @@ export async function scrollTo(page: Page, row: number, screens: number): Promis
       return list && rowsIn(list).includes(row);
     },
     { row, screens },
-    { polling: 50, timeout: 600_000 },
+    { polling: 50, timeout: 300_000 },
   );
 }

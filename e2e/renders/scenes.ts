@@ -29,11 +29,17 @@ function shownRow(page: Page, number: number): Locator {
 }
 
 /** Goes to the last row and back to the first, and gives the rows that rendered twice on the way. */
-async function scrollThrough(page: Page, first: number, last: number): Promise<number[]> {
+async function scrollThrough(
+  page: Page,
+  first: number,
+  last: number,
+  up = false,
+): Promise<number[]> {
+  const screens = up ? -0.5 : 0.5;
   await shownRow(page, first).waitFor();
-  const { all, again } = await rowsRendered(page, () => scrollTo(page, last, 0.5));
+  const { all, again } = await rowsRendered(page, () => scrollTo(page, last, screens));
   expect(all, 'the rows that came into view').toContain(last);
-  await scrollTo(page, first, -10_000);
+  await scrollTo(page, first, -10_000 * screens);
   return again;
 }
 
@@ -93,7 +99,7 @@ async function chatThread({ people, phoneOf, rowCount }: Stage): Promise<Needles
   const page = await phoneOf(owner);
   await openWatched(page, `/messages/${id}`);
 
-  const scrolling = await scrollThrough(page, rowCount, 1);
+  const scrolling = await scrollThrough(page, rowCount, 1, true);
   const receive = async (): Promise<void> => {
     await write(rowTitle(rowCount + 1));
     await shownRow(page, rowCount + 1).waitFor();
