@@ -75,7 +75,7 @@ test('a shop owner answers forty offers in German, in four taps each at most', a
     await button(page, index < 39 ? 'Nächstes Angebot' : 'Zurück zu den Angeboten').click();
   }
 
-  for (const name of ['Offen 0', 'Wartet 10', 'Zu bezahlen 20', 'Erledigt 10']) {
+  for (const name of ['Offen 0', 'Wartet 10', 'Zu zahlen 20', 'Erledigt 10']) {
     await expect(page.getByRole('radio', { name })).toBeVisible();
   }
 });

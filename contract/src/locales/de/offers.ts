@@ -32,7 +32,7 @@ export default {
   stage: {
     needs_reply: 'Offen',
     waiting: 'Wartet',
-    to_settle: 'Zu bezahlen',
+    to_settle: 'Zu zahlen',
     done: 'Erledigt',
   },
   stageHint: {
@@ -70,8 +70,7 @@ export default {
       in_person: '{{name}} gibt an, Ihnen vor Ort {{price, euros}} gezahlt zu haben.',
       called_off:
         'Der Verkauf wurde abgesagt. Sie können das Angebot an ein anderes Geschäft senden.',
-      suspended:
-        '{{name}} ist gesperrt, eine Einigung ist vorerst nicht möglich. Warten Sie ab, oder beenden Sie das Angebot und fragen Sie ein anderes Geschäft.',
+      suspended: '{{name}} ist gesperrt. Sie können vorerst nur abwarten oder das Angebot beenden.',
     },
     store: {
       submitted: 'Sie sind dran: {{name}} möchte {{price, euros}}.',
@@ -89,7 +88,7 @@ export default {
   timeline: {
     submit: 'Angebot gesendet',
     accept: 'Preis angenommen',
-    decline: 'Preis abgelehnt',
+    decline: 'Angebot abgelehnt',
     counter: 'Gegenangebot',
     withdraw: 'Angebot zurückgezogen',
     allow_wallet: 'Zahlung ins Wallet erlaubt',

@@ -67,7 +67,7 @@ export default {
     },
     store: {
       paid: '{{name}} hat bezahlt. Jetzt können Sie versenden.',
-      shipped: 'Markieren Sie sie als zugestellt, sobald sie bei {{name}} ankommt.',
+      shipped: 'Markieren Sie die Bestellung als zugestellt, sobald sie bei {{name}} ankommt.',
     },
     pending_payment: '{{name}} hat noch nicht bezahlt. Bitte noch nicht versenden.',
     delivered: 'Diese Bestellung ist angekommen.',

@@ -62,14 +62,14 @@ export default {
   turn: {
     requester: {
       submitted: '{{name}} antwortet mit einem Kostenvoranschlag.',
-      quoted: 'Sie sind dran: {{name}} repariert es für {{price, euros}}.',
+      quoted: 'Sie sind dran: {{name}} repariert das Gerät für {{price, euros}}.',
       in_progress: '{{name}} arbeitet daran.',
       ready: 'Ihr Gerät ist fertig. Bei der Rückgabe zahlen Sie {{price, euros}} an {{name}}.',
     },
     store: {
       submitted: 'Sie sind dran: {{name}} wartet auf einen Kostenvoranschlag.',
       quoted: '{{name}} entscheidet über Ihren Kostenvoranschlag.',
-      in_progress: 'Geben Sie {{name}} Bescheid, wenn es fertig ist.',
+      in_progress: 'Geben Sie {{name}} Bescheid, wenn das Gerät fertig ist.',
       ready: 'Schließen Sie ab, wenn {{name}} das Gerät zurückhat.',
     },
   },

@@ -24,9 +24,9 @@ export default {
     for_parts: 'Defekt oder unvollständig',
   },
   photoHint: {
-    phones: 'Zeigen Sie Display (an), Rückseite und Kratzer.',
-    computers: 'Zeigen Sie Display (an), Tastatur und Typenschild.',
-    tablets: 'Zeigen Sie Display (an), Rückseite und Ecken.',
+    phones: 'Zeigen Sie Startbildschirm, Rückseite und Kratzer.',
+    computers: 'Zeigen Sie Startbildschirm, Tastatur, Typenschild.',
+    tablets: 'Zeigen Sie Startbildschirm, Rückseite und Ecken.',
     audio: 'Zeigen Sie Vorderseite, Anschlüsse und Kabel.',
     cameras: 'Zeigen Sie Gehäuse, Linse und Display.',
     gaming: 'Zeigen Sie Konsole, Controller und Kabel.',

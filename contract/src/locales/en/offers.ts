@@ -63,8 +63,7 @@ export default {
       wallet: 'Sold: {{name}} paid {{price, euros}} into your wallet.',
       in_person: '{{name}} says it paid you {{price, euros}} in person.',
       called_off: 'The deal was called off. You can send the offer to another store.',
-      suspended:
-        '{{name}} is suspended, so no price can be agreed for now. Wait, or end this offer and try another store.',
+      suspended: '{{name}} is suspended, so for now you can only wait or end this offer.',
     },
     store: {
       submitted: 'Your turn: {{name}} asks {{price, euros}}.',
@@ -81,7 +80,7 @@ export default {
   timeline: {
     submit: 'Offer sent',
     accept: 'Price accepted',
-    decline: 'Price declined',
+    decline: 'Offer declined',
     counter: 'Counter-offer made',
     withdraw: 'Offer withdrawn',
     allow_wallet: 'Wallet payment allowed',

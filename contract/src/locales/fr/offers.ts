@@ -69,7 +69,7 @@ export default {
       in_person: '{{name}} indique vous avoir payé {{price, euros}} sur place.',
       called_off: 'La vente a été annulée. Vous pouvez envoyer l’offre à une autre boutique.',
       suspended:
-        'La boutique {{name}} est suspendue : aucun accord n’est possible pour l’instant. Patientez, ou mettez fin à l’offre pour essayer ailleurs.',
+        'La boutique {{name}} est suspendue : vous pouvez patienter ou mettre fin à l’offre.',
     },
     store: {
       submitted: 'À vous : {{name}} demande {{price, euros}}.',
@@ -86,7 +86,7 @@ export default {
   timeline: {
     submit: 'Offre envoyée',
     accept: 'Prix accepté',
-    decline: 'Prix refusé',
+    decline: 'Offre refusée',
     counter: 'Contre-offre envoyée',
     withdraw: 'Offre retirée',
     allow_wallet: 'Portefeuille autorisé',

@@ -67,7 +67,7 @@ export default {
     },
     store: {
       paid: '{{name}} a payé. À vous d’expédier.',
-      shipped: 'Marquez-la comme livrée quand {{name}} l’aura reçue.',
+      shipped: 'Marquez la commande comme livrée quand {{name}} l’aura reçue.',
     },
     pending_payment: '{{name}} n’a pas encore payé : n’expédiez pas.',
     delivered: 'Cette commande est arrivée.',

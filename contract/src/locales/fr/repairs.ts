@@ -37,7 +37,7 @@ export default {
   days_one: '{{count}} jour',
   days_other: '{{count}} jours',
   form: {
-    photoHint: 'Montrez le dommage de près et l’appareil entier.',
+    photoHint: 'Montrez l’appareil entier et les dégâts de près.',
     brand: 'Marque',
     model: 'Modèle',
     serviceMeans: {
@@ -61,14 +61,14 @@ export default {
   turn: {
     requester: {
       submitted: '{{name}} vous répondra par un devis.',
-      quoted: 'À vous : {{name}} peut le réparer pour {{price, euros}}.',
+      quoted: 'À vous : {{name}} peut réparer l’appareil pour {{price, euros}}.',
       in_progress: '{{name}} s’en occupe.',
       ready: 'Votre appareil est prêt. Vous réglerez {{price, euros}} à {{name}} en le récupérant.',
     },
     store: {
       submitted: 'À vous : {{name}} attend un devis.',
       quoted: '{{name}} étudie votre devis.',
-      in_progress: 'Prévenez {{name}} quand il sera prêt.',
+      in_progress: 'Prévenez {{name}} quand l’appareil sera prêt.',
       ready: 'Terminez quand {{name}} aura récupéré l’appareil.',
     },
   },

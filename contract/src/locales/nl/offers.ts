@@ -66,8 +66,7 @@ export default {
       wallet: 'Verkocht: {{name}} heeft {{price, euros}} in je wallet gestort.',
       in_person: '{{name}} zegt je ter plaatse {{price, euros}} te hebben betaald.',
       called_off: 'De verkoop gaat niet door. Je kunt het aanbod naar een andere winkel sturen.',
-      suspended:
-        '{{name}} is geschorst, dus je kunt nu geen prijs afspreken. Wacht af, of beëindig dit aanbod en probeer een andere winkel.',
+      suspended: '{{name}} is geschorst. Je kunt nu alleen wachten of het aanbod beëindigen.',
     },
     store: {
       submitted: 'Jij bent aan zet: {{name}} vraagt {{price, euros}}.',
@@ -85,7 +84,7 @@ export default {
   timeline: {
     submit: 'Aanbod verstuurd',
     accept: 'Prijs geaccepteerd',
-    decline: 'Prijs afgewezen',
+    decline: 'Aanbod afgewezen',
     counter: 'Tegenbod gedaan',
     withdraw: 'Aanbod ingetrokken',
     allow_wallet: 'Betaling naar wallet toegestaan',

@@ -25,9 +25,9 @@ export default {
     for_parts: 'Kapot of niet compleet',
   },
   photoHint: {
-    phones: 'Toon het scherm (aan), de achterkant en krassen.',
-    computers: 'Toon scherm (aan), toetsenbord en typeplaatje.',
-    tablets: 'Toon scherm (aan), achterkant en hoeken.',
+    phones: 'Toon het beginscherm, de achterkant en krassen.',
+    computers: 'Toon beginscherm, toetsenbord en typeplaatje.',
+    tablets: 'Toon beginscherm, achterkant en hoeken.',
     audio: 'Toon de voorkant, de aansluitingen en de kabels.',
     cameras: 'Toon de body, het lensglas en het scherm.',
     gaming: 'Toon de console, de controllers en de kabels.',

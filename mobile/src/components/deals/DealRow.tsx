@@ -6,7 +6,6 @@ import { Badge } from '../ui/Badge';
 import { ListRow } from '../ui/ListRow';
 import { Thumbnail } from '../ui/RemotePhoto';
 import { Row } from '../ui/Stack';
-import { dotted } from './dotted';
 import type { Standing } from './TurnBanner';
 
 interface Props {
@@ -29,7 +28,7 @@ export function DealRow(props: Props): ReactNode {
     <ListRow
       leading={<Thumbnail photo={cover} isPublic={isPublic} />}
       title={title}
-      subtitle={dotted(facts)}
+      subtitle={facts.join('\u00a0· ')}
       onPress={onPress}
     >
       <Row wrap>

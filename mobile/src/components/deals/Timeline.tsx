@@ -6,7 +6,6 @@ import { useLocale } from '../../lib/i18n';
 import { AppText } from '../ui/AppText';
 import { FactsBox } from '../ui/FactsBox';
 import { Row, Stack } from '../ui/Stack';
-import { dotted } from './dotted';
 
 interface Props<Entry extends TimelineEntry> {
   entries: readonly Entry[];
@@ -44,9 +43,14 @@ export function Timeline<Entry extends TimelineEntry>({
                 {entry.note && (
                   <AppText size="small">{t('deals.quoted', { note: entry.note })}</AppText>
                 )}
-                <AppText size="small" color="muted">
-                  {dotted([names[entry.by] ?? t('app.name'), dateTime(entry.createdAt)])}
-                </AppText>
+                <Row spread wrap gap="xs">
+                  <AppText size="small" color="muted">
+                    {names[entry.by] ?? t('app.name')}
+                  </AppText>
+                  <AppText size="small" color="muted">
+                    {dateTime(entry.createdAt)}
+                  </AppText>
+                </Row>
               </Stack>
             </Row>
           );

@@ -1,9 +1,7 @@
 import type { Offer } from '@marketplace/contract/offers';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useCategories } from '../../api/categories';
 import { useLocale } from '../../lib/i18n';
-import { breakpoints } from '../../styles/themes';
 import { ChatButton } from '../chat/ChatButton';
 import { DealLayout } from '../deals/DealLayout';
 import { Gallery } from '../deals/Gallery';
@@ -37,26 +35,29 @@ export function OfferDetail({ offer }: { offer: Offer }): ReactNode {
   const locale = useLocale();
   const { t } = locale;
   const { condition, role } = offer;
-  const settling = offer.stage === 'to_settle' && <Settling offer={offer} />;
-  const isWide = useWindowDimensions().width >= breakpoints.tablet;
+  const isSettling = offer.stage === 'to_settle';
+  // By then both know the item, so what is left to do comes before its photos.
+  const lead = (
+    <>
+      {isSettling && <Settling offer={offer} />}
+      <Gallery photos={offer.photos} />
+    </>
+  );
 
   return (
     <>
       <TurnBanner standing={standingOf(offer, locale)} sentence={sentenceOf(offer, locale)} />
-      {/* By now both know the item, so what is left to do comes before its photos, or beside them. */}
-      {!isWide && settling}
-      <DealLayout picture={<Gallery photos={offer.photos} />}>
-        {isWide && settling}
+      <DealLayout picture={lead}>
         <OfferPrices offer={offer} />
         <StoreNote note={offer.storeNote} />
         <Stack gap="sm">
           <Heading size="heading">{offer.title}</Heading>
-          <AppText color="muted">
+          <AppText size="small" color="muted">
             {`${t(`offers.condition.${condition}`)} · ${t(`sell.conditionMeans.${condition}`)}`}
           </AppText>
           {offer.description !== '' && <AppText selectable>{offer.description}</AppText>}
         </Stack>
-        {!(settling && role === 'sender') && (
+        {!(isSettling && role === 'sender') && (
           <ChatButton contextType="offer" contextId={offer.id} />
         )}
         <Timeline

@@ -71,7 +71,8 @@ const styles = StyleSheet.create((theme) => ({
   stages: { marginBottom: theme.space.xs },
   stage: (chosen: boolean, inPairs: boolean) => ({
     flexGrow: 1,
-    minWidth: inPairs ? '45%' : '20%',
+    flexBasis: inPairs ? '45%' : 'auto',
+    minWidth: '20%',
     alignItems: 'center',
     paddingHorizontal: theme.space.xs,
     paddingVertical: theme.space.sm,

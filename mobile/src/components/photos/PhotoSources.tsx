@@ -6,7 +6,7 @@ import type { PhotoSource } from '../../lib/photos/photoFile';
 import { hasCamera } from '../../lib/photos/pick';
 import { ErrorText } from '../ui/AppText';
 import { Button } from '../ui/Button';
-import { Row } from '../ui/Stack';
+import { Columns } from '../ui/Stack';
 import type { PickerTrouble } from './usePicker';
 
 interface Props {
@@ -20,6 +20,7 @@ export function PhotoSources({ onPick, large }: Props): ReactNode {
   const { t } = useLocale();
   const button = (source: PhotoSource): ReactNode => (
     <Button
+      compact
       kind="outline"
       icon={source === 'camera' ? 'camera-outline' : 'images-outline'}
       label={t(`photos.${source}`)}
@@ -28,10 +29,10 @@ export function PhotoSources({ onPick, large }: Props): ReactNode {
     />
   );
   return (
-    <Row wrap>
+    <Columns>
       {hasCamera && button('camera')}
       {button('library')}
-    </Row>
+    </Columns>
   );
 }
 
@@ -57,7 +58,7 @@ export function PhotoProblem({ trouble, problem }: ProblemProps): ReactNode {
 const styles = StyleSheet.create((theme) => ({
   source: { flexGrow: 1 },
   well: {
-    flex: 1,
+    flexGrow: 1,
     flexDirection: 'column',
     minHeight: 112,
     borderStyle: 'dashed',

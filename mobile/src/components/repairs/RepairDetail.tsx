@@ -26,7 +26,12 @@ function Handover({ repair }: { repair: Repair }): ReactNode {
         <Fact label={t('repairs.customer')} value={repair.requesterName} />
       )}
       {preferredDate && <Fact label={t('repairs.preferredDate')} value={date(preferredDate)} />}
-      {address && <AddressText address={address} />}
+      {address && (
+        <Stack gap="xs">
+          <AppText color="muted">{t('repairs.pickupAddress')}</AppText>
+          <AddressText address={address} />
+        </Stack>
+      )}
     </FactsBox>
   );
 }
