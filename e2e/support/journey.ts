@@ -1,7 +1,6 @@
 import type { Language } from '@marketplace/contract/languages';
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 import { People, type Person } from './people';
-import { viewports } from './screenshots';
 import { storedSession } from './storedSession';
 
 interface Visit {
@@ -21,6 +20,11 @@ interface Fixtures {
   /** Opens a path on a device of its own: a new browser context, phone-sized unless told. */
   open: (path: string, visit?: Visit) => Promise<Page>;
 }
+
+export const viewports = {
+  phone: { width: 390, height: 844 },
+  tablet: { width: 820, height: 1180 },
+} as const;
 
 const locales: Record<Language, string> = { en: 'en-GB', fr: 'fr-FR', de: 'de-DE', nl: 'nl-NL' };
 

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
-import { viewports } from '../../support/screenshots';
+import { viewports } from '../../support/journey';
 import { withLargeText } from './largeText';
 import { language } from './words';
 

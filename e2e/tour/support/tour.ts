@@ -18,6 +18,7 @@ const pictureFolder = process.env.SCREENSHOTS;
 export const test = journey.extend<Fixtures>({
   visit: async ({ open }, use) => {
     if (pictureFolder) journey.setTimeout(0);
+    else journey.slow();
     await use(async (path, person) => {
       const user = await person?.api.updateAccount({ body: { language } });
       return open(path, { language, hasTouch: true, as: person && user && { ...person, user } });
