@@ -32,10 +32,11 @@ test('acceptance check 7: the store counters at €40, and the sender sees it an
   await expect(phone.getByText(`Your turn: ${owner.store.name} offers €40.00.`)).toBeVisible();
   await expect(phone.getByText('€20.00 less')).toBeVisible();
   await expect(phone.getByText('The screen is scratched.', { exact: true })).toBeVisible();
+  await phone.getByRole('heading', { name: 'Details' }).scrollIntoViewIfNeeded();
   await confirmMove(phone, 'Accept €40.00');
 
   for (const page of [phone, shop]) {
-    await expect(page.getByRole('status').getByText('Accepted')).toBeVisible();
+    await expect(page.getByRole('status').getByText('Accepted')).toBeInViewport();
     await expect(page.getByText('Agreed price')).toBeVisible();
   }
   await expect(phone.getByText('Musterstraße 30').first()).toBeVisible();

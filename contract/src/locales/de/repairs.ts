@@ -79,7 +79,7 @@ export default {
     completed: 'Das Gerät ist repariert und zurückgegeben.',
   },
   quote: {
-    open: 'Kostenvoranschlag abgeben',
+    open: 'Kosten\u00advoranschlag abgeben',
     price: 'Reparaturpreis',
     takes: 'Dauer etwa',
     days: 'Dauer in Tagen',

@@ -15,8 +15,8 @@ interface Props<Deal> {
   children: (deal: Deal) => ReactNode;
 }
 
-/** The frame of an offer, a repair or an order. */
-export function DealScreen<Deal extends { id: string }>({
+/** The frame of an offer, a repair or an order. After a move, it shows what comes next. */
+export function DealScreen<Deal extends { id: string; status: string; stage?: string }>({
   query,
   skeleton,
   titleOf,
@@ -30,7 +30,12 @@ export function DealScreen<Deal extends { id: string }>({
   useLayoutEffect(() => navigation.setOptions({ headerTitle }), [navigation, headerTitle]);
 
   return (
-    <Screen key={deal?.id} width="grid" footer={deal && footerOf(deal)}>
+    <Screen
+      key={deal?.id}
+      width="grid"
+      phase={deal && [deal.status, deal.stage].join()}
+      footer={deal && footerOf(deal)}
+    >
       {deal ? children(deal) : <Awaiting query={query} skeleton={skeleton} />}
     </Screen>
   );

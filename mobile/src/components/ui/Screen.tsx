@@ -1,4 +1,4 @@
-import { createContext, use, useRef, useState, type ReactNode } from 'react';
+import { createContext, use, useEffect, useRef, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
@@ -35,6 +35,8 @@ export interface ScreenProps {
   scrolls?: boolean;
   /** Whenever this number rises, the first field with an error scrolls into view. */
   refusals?: number;
+  /** Whenever this changes, the content scrolls back to its start. */
+  phase?: string;
 }
 
 /** The frame of a screen: safe areas, margins, scrolling and the keyboard. */
@@ -44,11 +46,15 @@ export function Screen({
   footer,
   scrolls = true,
   refusals = 0,
+  phase,
 }: ScreenProps): ReactNode {
   const bottomInset = useBottomInset();
   const frame = useRef<View>(null);
   const [top, setTop] = useState(0);
   const { scroller, content, fieldsInError } = useRevealFirstError(refusals);
+  useEffect(() => {
+    if (phase) scroller.current?.scrollTo({ y: 0 });
+  }, [phase, scroller]);
 
   return (
     <View
