@@ -89,8 +89,7 @@ export function routeRequest(route: Route, input: object, sender: Sender): Route
       ...(token && { authorization: `Bearer ${token}` }),
       ...(language && { 'accept-language': language }),
       ...(route.idempotent && idempotencyKey && { [idempotencyHeader]: idempotencyKey }),
-      // Even without a body, where iOS would otherwise declare a form, which the server refuses.
-      ...(route.method !== 'GET' && { 'content-type': 'application/json' }),
+      ...(body !== undefined && { 'content-type': 'application/json' }),
     },
     body: JSON.stringify(body),
   };

@@ -119,13 +119,14 @@ export async function serveApi(server: FastifyInstance, context: Context): Promi
     };
   });
 
-  // Many clients declare JSON on a move that needs no body.
+  // Clients declare a type on a move that needs no body: many JSON, and iOS and curl a form.
   const parseJson = server.getDefaultJsonParser('error', 'error');
-  server.addContentTypeParser<string>(
-    'application/json',
-    { parseAs: 'string' },
-    (request, json, done) => parseJson(request, json || '{}', done),
-  );
+  server.removeAllContentTypeParsers();
+  server.addContentTypeParser<string>('*', { parseAs: 'string' }, (request, body, done) => {
+    if (body === '' || request.is404) done(null, {});
+    else if (request.mediaType === 'application/json') void parseJson(request, body, done);
+    else done(new Refusal(422, text('errors.unreadable')));
+  });
 
   const names = Object.keys(routes) as RouteName[];
   const takesBytes = (name: RouteName): boolean => 'maxUploadBytes' in routes[name];
