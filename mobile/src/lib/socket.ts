@@ -43,6 +43,13 @@ export function sendFrame(frame: ClientFrame): boolean {
   return socketConnected.get();
 }
 
+function abandon(unwanted: WebSocket): void {
+  unwanted.onmessage = unwanted.onclose = null;
+  // Android ignores `close` during the handshake, and would hold the socket open for good.
+  unwanted.onopen = () => unwanted.close();
+  unwanted.close();
+}
+
 /** Keeps one socket open for this token until the returned function is called. */
 export function keepSocketOpen(token: string): () => void {
   let failures = 0;
@@ -56,8 +63,7 @@ export function keepSocketOpen(token: string): () => void {
 
   function disconnect(): void {
     clearTimeout(timer);
-    if (socket) socket.onopen = socket.onmessage = socket.onclose = null;
-    socket?.close();
+    if (socket) abandon(socket);
     socket = undefined;
     socketConnected.set(false);
   }

@@ -60,6 +60,18 @@ test('a socket that died in the background is replaced within seconds of coming 
   expect(sockets[0].close).toHaveBeenCalled();
 });
 
+test('a socket that was given up while it opened is closed once it is open', () => {
+  sockets[0].onclose({ code: 1006 });
+  changeAppState('active');
+  changeAppState('active');
+  // Android has ignored this one's first `close`.
+  const abandoned = sockets[1];
+  abandoned.close.mockClear();
+  abandoned.onopen?.();
+  expect(abandoned.close).toHaveBeenCalled();
+  expect(socketConnected.get()).toBe(false);
+});
+
 test('retries wait longer and longer, up to 15 seconds', () => {
   for (const longestWait of [500, 1000, 2000, 4000, 8000, 15_000, 15_000]) {
     const before = sockets.length;
