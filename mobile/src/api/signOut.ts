@@ -1,7 +1,7 @@
 import { accountRoutes } from '@marketplace/contract/accounts';
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { endSession, session } from '../lib/session';
-import { deviceStorage } from '../lib/storage';
+import { deviceStorage, keep } from '../lib/storage';
 import { call } from './client';
 
 /** A sign-out that the server has not heard of is stored as its token's hash, which opens nothing. */
@@ -17,7 +17,7 @@ export async function signOut(): Promise<void> {
   // A page that is served over plain HTTP cannot hash.
   const hash = await digestStringAsync(CryptoDigestAlgorithm.SHA256, token).catch(() => undefined);
   if (!hash) return;
-  deviceStorage.set(owedPrefix + hash, true);
+  keep(deviceStorage, owedPrefix + hash, 'owed');
   if (await heard) deviceStorage.remove(owedPrefix + hash);
 }
 

@@ -1,5 +1,5 @@
 import { dehydrate, hydrate, type DehydratedState, type InfiniteData } from '@tanstack/react-query';
-import { accountStorage } from '../lib/storage';
+import { accountStorage, keep } from '../lib/storage';
 import { cacheLifeMs, queryClient } from './cache';
 
 const storageKey = 'queries';
@@ -52,12 +52,8 @@ export function keepCacheStored(accountId: string): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   function save(): void {
     timer = undefined;
-    try {
-      storage.set(storageKey, JSON.stringify(snapshot()));
-    } catch {
-      // Storage is full. What can be read again makes way for drafts.
-      storage.remove(storageKey);
-    }
+    // When storage is full, what can be read again makes way for drafts.
+    if (!keep(storage, storageKey, JSON.stringify(snapshot()))) storage.remove(storageKey);
   }
   const stopSaving = queryClient.getQueryCache().subscribe((event) => {
     if (event.type === 'updated') timer ??= setTimeout(save, saveDelayMs);

@@ -4,7 +4,7 @@ import { text, type Text } from '@marketplace/contract/texts';
 import { observable } from './observable';
 import { randomId } from './randomId';
 import { onFrame, sendFrame, socketConnected } from './socket';
-import { accountStorage } from './storage';
+import { accountStorage, keep } from './storage';
 
 export interface Written {
   text: string;
@@ -70,7 +70,7 @@ export function runOutbox(accountId: string, onSent: (message: Message) => void)
   outbox.set(kept.map((unsent) => ({ reason: text('app.noAnswer'), ...unsent, failed: true })));
 
   const subscriptions = [
-    outbox.subscribe((unsent) => storage.set(storageKey, JSON.stringify(unsent))),
+    outbox.subscribe((unsent) => keep(storage, storageKey, JSON.stringify(unsent))),
     socketConnected.subscribe((connected) => (connected ? sendWaiting() : failUnconfirmed())),
     onFrame('message.sent', ({ message }) => {
       onSent(message);

@@ -11,3 +11,13 @@ export function accountStorage(accountId: string): MMKV {
   opened.set(accountId, storage);
   return storage;
 }
+
+/** False on a full disk, where `set` throws. In an event handler that would close the app. */
+export function keep(storage: MMKV, key: string, value: string): boolean {
+  try {
+    storage.set(key, value);
+    return true;
+  } catch {
+    return false;
+  }
+}

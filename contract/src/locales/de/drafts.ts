@@ -11,4 +11,6 @@ export default {
     'Ihr früherer Versuch ist beim Geschäft angekommen, ohne Ihre letzten Änderungen.',
   viewSent: 'Gesendetes ansehen',
   sendAsWell: 'Dies zusätzlich senden',
+  notKept:
+    'Ihr Gerätespeicher ist voll, daher wird der Entwurf nicht gespeichert. Senden können Sie ihn trotzdem.',
 } satisfies Texts['drafts'];

@@ -8,4 +8,5 @@ export default {
   alreadySentDetail: 'This did reach the store earlier, without your latest changes.',
   viewSent: 'View what was sent',
   sendAsWell: 'Send this as well',
+  notKept: 'Your device is full, so this draft isn’t saved. You can still send it.',
 };

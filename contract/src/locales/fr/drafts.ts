@@ -11,4 +11,6 @@ export default {
     'Votre envoi précédent est bien arrivé à la boutique, sans vos dernières modifications.',
   viewSent: 'Voir ce qui a été envoyé',
   sendAsWell: 'Envoyer aussi cette version',
+  notKept:
+    'Votre appareil est plein, ce brouillon n’est donc pas enregistré. Vous pouvez quand même l’envoyer.',
 } satisfies Texts['drafts'];

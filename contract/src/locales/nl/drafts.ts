@@ -11,4 +11,5 @@ export default {
     'Je eerdere poging is wel bij de winkel aangekomen, zonder je laatste wijzigingen.',
   viewSent: 'Bekijk wat is verstuurd',
   sendAsWell: 'Dit ook versturen',
+  notKept: 'Je apparaat is vol, dus dit concept wordt niet bewaard. Je kunt het wel versturen.',
 } satisfies Texts['drafts'];

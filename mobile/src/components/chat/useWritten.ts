@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { Written } from '../../lib/outbox';
 import { useSession } from '../../lib/session';
-import { accountStorage } from '../../lib/storage';
+import { accountStorage, keep } from '../../lib/storage';
 
 /** What stands in a conversation's composer. The text outlasts the screen. */
 export function useWritten(conversationId = ''): [Written, (changes: Partial<Written>) => void] {
@@ -14,7 +14,7 @@ export function useWritten(conversationId = ''): [Written, (changes: Partial<Wri
 
   function change(changes: Partial<Written>): void {
     if (changes.text === '') storage.remove(key);
-    else if (changes.text !== undefined) storage.set(key, changes.text);
+    else if (changes.text !== undefined) keep(storage, key, changes.text);
     setWritten((before) => ({ ...before, ...changes }));
   }
   return [written, change];

@@ -1,11 +1,13 @@
 import type { Photo } from '@marketplace/contract/media';
 import type { MMKV } from 'react-native-mmkv';
+import { currentLocale } from '../i18n';
 import { observable } from '../observable';
 import { PhotoSet } from '../photos/photoSet';
 import { takePendingPhotos } from '../photos/pick';
 import type { SavedPhoto } from '../photos/tiles';
 import { randomId } from '../randomId';
-import { accountStorage } from '../storage';
+import { accountStorage, keep } from '../storage';
+import { showToast } from '../toasts';
 import { openShelf } from './shelf';
 
 const draftNames = ['offer', 'repair'] as const;
@@ -21,6 +23,7 @@ export class Draft<Values extends object = object> {
   readonly hasContent = observable(false);
   private readonly storage: MMKV;
   private key: string;
+  private wasKept = true;
 
   constructor(
     accountId: string,
@@ -33,7 +36,7 @@ export class Draft<Values extends object = object> {
       saved: this.read<SavedPhoto[]>('photos') ?? [],
       save: (photos) => this.write('photos', photos),
       whilePicking: (pick) => {
-        this.storage.set(pickingKey, name);
+        keep(this.storage, pickingKey, name);
         return pick().finally(() => this.storage.remove(pickingKey));
       },
     });
@@ -81,7 +84,9 @@ export class Draft<Values extends object = object> {
   }
 
   private write(part: string, value: unknown): void {
-    this.storage.set(this.storageKey(part), JSON.stringify(value));
+    const isKept = keep(this.storage, this.storageKey(part), JSON.stringify(value));
+    if (this.wasKept && !isKept) showToast(currentLocale().t('drafts.notKept'), 'failure');
+    this.wasKept = isKept;
     this.noteContent();
   }
 
