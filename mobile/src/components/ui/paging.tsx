@@ -5,10 +5,15 @@ import { Button } from './Button';
 import { Spinner } from './Spinner';
 
 /** A refetch that is under way goes first; paging then continues from its fresh cursor. */
-export async function loadMore(query: UseInfiniteQueryResult): Promise<void> {
+async function loadNextPage(query: UseInfiniteQueryResult): Promise<void> {
   if (!query.hasNextPage || query.isFetchingNextPage || query.isPlaceholderData) return;
   if (query.isRefetching) await query.refetch({ cancelRefetch: false });
   await query.fetchNextPage({ cancelRefetch: false });
+}
+
+/** For reaching a list's end. A failure waits for the button, whose coming reaches the end again. */
+export async function loadMore(query: UseInfiniteQueryResult): Promise<void> {
+  if (!query.isFetchNextPageError) await loadNextPage(query);
 }
 
 /** What stands at the end of a list while its next page loads, or when that failed. */
@@ -16,5 +21,5 @@ export function PagingFooter({ query }: { query: UseInfiniteQueryResult }): Reac
   const { t } = useLocale();
   if (query.isFetchingNextPage) return <Spinner />;
   if (!query.isFetchNextPageError) return null;
-  return <Button kind="outline" label={t('app.retry')} onPress={() => void loadMore(query)} />;
+  return <Button kind="outline" label={t('app.retry')} onPress={() => void loadNextPage(query)} />;
 }
