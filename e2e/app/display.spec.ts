@@ -2,7 +2,10 @@ import { expect, test } from '../support/journey';
 import { uploadPhoto } from '../support/people';
 import { addProduct } from '../support/products';
 
-test('a photo that failed to load comes when the connection returns', async ({ people, open }) => {
+test('a photo that failed to load comes with the connection, and stays', async ({
+  people,
+  open,
+}) => {
   const owner = await people.owner();
   const key = await uploadPhoto(owner);
   const { id } = await addProduct(owner, { imageKeys: [key] });
@@ -17,9 +20,12 @@ test('a photo that failed to load comes when the connection returns', async ({ p
   await page.unrouteAll();
   await page.context().setOffline(false);
   const photo = page.getByRole('main').locator(`img[src*="${key}"]`).last();
-  await expect
-    .poll(() => photo.evaluate((image: HTMLImageElement) => image.naturalWidth))
-    .toBeGreaterThan(0);
+  const photoWidth = () => photo.evaluate((image: HTMLImageElement) => image.naturalWidth);
+  await expect.poll(photoWidth).toBeGreaterThan(0);
+
+  await page.context().setOffline(true);
+  await expect(page.getByRole('button', { name: 'Add to cart' })).toBeDisabled();
+  await expect(photo).toBeVisible();
 });
 
 test('the text follows the browser’s size, and the active tab stays in view', async ({

@@ -58,6 +58,7 @@ function Picture({
           key={String(waits)}
           source={shown}
           onError={() => setFailedKey(photo.key)}
+          onLoad={() => setFailedKey(undefined)}
           placeholder={
             photo.blurhash ? { blurhash: photo.blurhash, width: 16, height: 16 } : undefined
           }
