@@ -1,6 +1,6 @@
 import { checkOut, putInCart, saveAddress } from '../orders/buying';
 import { longTitle, stopAt, stopInSheet, twoSides } from './support/deals';
-import { expect, stop, test } from './support/tour';
+import { expect, stop, stopsBeforeData, test } from './support/tour';
 import { button, t, words } from './support/words';
 
 test('checkout, and an order on both sides', async ({ people, visit }) => {
@@ -8,7 +8,7 @@ test('checkout, and an order on both sides', async ({ people, visit }) => {
   const phone = await visit('/orders', buyer);
   await expect(words(phone, 'orders.empty')).toBeVisible();
   await stop(phone, 'orders-empty');
-  await phone.goto('/checkout');
+  await stopsBeforeData(phone, 'checkout', { path: '/checkout', read: /api\/payment-methods/ });
   await expect(words(phone, 'cart.empty')).toBeVisible();
   await stop(phone, 'checkout-empty');
 
@@ -36,7 +36,7 @@ test('checkout, and an order on both sides', async ({ people, visit }) => {
   await putInCart(buyer, owner, { title: longTitle });
   await putInCart(buyer, owner);
   const params = { id: (await checkOut(buyer, 'app_wallet')).id };
-  await phone.goto(`/orders/${params.id}`);
+  await stopsBeforeData(phone, 'order', { path: `/orders/${params.id}`, read: /api\/orders\// });
   await stopAt(phone, 'orders.status.paid', 'order-paid');
   await stopInSheet(phone, 'order-cancel', 'orders.cancel.label');
   const shop = await visit('/my-store/orders', owner);
