@@ -1,6 +1,6 @@
 import { Image, type ImageSource } from 'expo-image';
 import { useState, type ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, View, type StyleProp, type ViewStyle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { imageUrl, thumbnailWidthFor } from '../../lib/imageUrl';
 import { useOnline } from '../../lib/online';
@@ -37,6 +37,9 @@ function PrivatePicture({ width, ...props }: Props & { width: number | undefined
 // expo-image ignores Unistyles' styles, so a view around it takes them.
 const fillFrame = { width: '100%', height: '100%' } as const;
 
+// On the web, expo-image's fade can end with neither the photo nor its blurhash in sight.
+const fadeMs = Platform.OS === 'web' ? undefined : 120;
+
 function Picture({
   photo,
   source,
@@ -47,7 +50,6 @@ function Picture({
   // An image never tries again by itself, so one that failed is made anew when the connection returns.
   const [failedKey, setFailedKey] = useState<string>();
   const waits = !useOnline() && failedKey === photo.key;
-  const shown = waits ? undefined : source;
   return (
     <View
       style={[styles.frame, style]}
@@ -56,7 +58,7 @@ function Picture({
       <View aria-hidden style={fillFrame}>
         <Image
           key={String(waits)}
-          source={shown}
+          source={waits ? undefined : source}
           onError={() => setFailedKey(photo.key)}
           onLoad={() => setFailedKey(undefined)}
           placeholder={
@@ -65,8 +67,7 @@ function Picture({
           placeholderContentFit="cover"
           contentFit={fit}
           recyclingKey={photo.key}
-          // Without a source, the web's transition would fade the blurhash away.
-          transition={shown && 120}
+          transition={fadeMs}
           accessibilityLabel=""
           style={fillFrame}
         />
