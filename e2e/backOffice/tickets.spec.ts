@@ -43,7 +43,7 @@ test('a sender contests a payment in person, and support answers', async ({ peop
   await expect(desk.getByText('On Monday.')).toBeVisible();
   await expectAccessible(desk);
 
-  await decide(desk, 'Close', 'Close ticket');
+  await decide(desk, 'Close ticket', 'Close ticket');
   await expect(phone.getByText('This request is closed.')).toBeVisible();
   await phone.goto('/profile');
   await button(phone, 'Support').click();

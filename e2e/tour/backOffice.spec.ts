@@ -81,4 +81,20 @@ test('the back office', async ({ people, open }) => {
   await desk.goto(`/admin/orders/${ticket.id}`);
   await expect(desk.getByRole('alert')).toBeVisible();
   await stop(desk, 'desk-not-found');
+
+  await goToSection(desk, 'People');
+  await desk.getByRole('searchbox').fill(uniqueWord());
+  await desk.keyboard.press('Enter');
+  await expect(desk.locator('p.notice')).toBeVisible();
+  await stop(desk, 'desk-empty');
+
+  await desk.route('**/api/admin/orders*', () => {});
+  await goToSection(desk, 'Orders');
+  await expect(desk.getByRole('status', { name: 'Loading' })).toBeVisible();
+  await stop(desk, 'desk-loading');
+
+  await desk.context().setOffline(true);
+  await goToSection(desk, 'Tickets');
+  await expect(desk.getByRole('alert')).toBeVisible();
+  await stop(desk, 'desk-offline');
 });

@@ -16,7 +16,7 @@ export function orderState({ status, refundPending }: OrderSummary): string {
 
 export function Orders(): ReactNode {
   const [chosen, statusChips] = useStatusChips(['all', ...orderStatuses]);
-  const [q, searchBox] = useSearchBox('Order number or buyer’s email');
+  const [q, searchBox] = useSearchBox('Number or buyer’s email');
   const status = chosen === 'all' ? undefined : chosen;
   const orders = useList(adminDealRoutes.findOrders, { query: { q, status } });
   return (

@@ -29,7 +29,7 @@ export function Ticket({ id }: { id: string }): ReactNode {
   const record = useRecord(adminRoutes.readQueuedTicket, { params });
   const closing = (
     <ActionDialog
-      opener="Close"
+      opener="Close ticket"
       title="Close this ticket?"
       submit="Close ticket"
       send={() => call(adminRoutes.closeTicket, { params })}

@@ -101,6 +101,7 @@ main {
   gap: 12px;
   place-items: center;
   padding: 32px;
+  text-align: center;
   border-radius: var(--radius);
   background: var(--surface);
 }
@@ -184,6 +185,11 @@ dt {
     flex: 100%;
     flex-flow: row wrap;
     order: 1;
+  }
+
+  nav a {
+    padding-inline: 12px;
+    font-size: 0.875rem;
   }
 
   main {
