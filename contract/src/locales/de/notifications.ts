@@ -21,6 +21,6 @@ export default {
     invite: 'Erfahren Sie sofort von jeder Antwort, auch wenn die App geschlossen ist.',
     turnOn: 'Mitteilungen erlauben',
     denied:
-      'Dieses Telefon blockiert die Mitteilungen der App. Sie können sie in den Einstellungen erlauben.',
+      'Dieses Telefon blockiert die Mitteilungen der App. Sie können sie in den Systemeinstellungen erlauben.',
   },
 } satisfies Texts['notifications'];

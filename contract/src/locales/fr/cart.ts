@@ -12,7 +12,7 @@ export default {
   open: 'Voir le panier',
   empty: 'Votre panier est vide',
   capped: 'Seulement {{stock}} en stock : votre panier en contient donc {{stock}}.',
-  fewerLeft: 'Il n’en reste que {{stock}}. Réduisez la quantité pour commander.',
+  fewerLeft: 'Seulement {{stock}} en stock. Réduisez la quantité pour commander.',
   unavailable: 'Indisponible',
   each: '{{price, euros}} l’unité',
   quantityOf: 'Quantité de {{title}}',

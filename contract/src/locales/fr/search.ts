@@ -2,7 +2,7 @@ import type { Texts } from '../../texts';
 
 export default {
   title: 'Rechercher',
-  field: 'Rechercher des produits',
+  field: 'Trouver un produit',
   allResults: 'Voir tous les résultats',
   browse: 'Parcourir les produits',
   none: 'Aucun produit trouvé',

@@ -20,6 +20,6 @@ export default {
     invite: 'Hoor het meteen als er antwoord is, ook als de app dicht is.',
     turnOn: 'Meldingen toestaan',
     denied:
-      'Deze telefoon blokkeert de meldingen van de app. Je kunt ze toestaan in de instellingen.',
+      'Deze telefoon blokkeert de meldingen van de app. Je kunt ze toestaan in de telefooninstellingen.',
   },
 } satisfies Texts['notifications'];

@@ -16,7 +16,13 @@ import { Touchable } from '../ui/Touchable';
 import { CapNotice } from './CapNotice';
 import { Stepper } from './Stepper';
 
-export const CartRow = memo(function CartRow({ line }: { line: CartLine }): ReactNode {
+interface Props {
+  line: CartLine;
+  /** Nothing follows it in its box. */
+  isLast: boolean;
+}
+
+export const CartRow = memo(function CartRow({ line, isLast }: Props): ReactNode {
   const { t, euros } = useLocale();
   const navigation = useNavigation();
   const isOnline = useOnline();
@@ -27,7 +33,7 @@ export const CartRow = memo(function CartRow({ line }: { line: CartLine }): Reac
   const setQuantity = (wanted: number): void => change.mutate({ productId, quantity: wanted });
 
   return (
-    <Stack gap="sm">
+    <Stack gap="sm" style={!isLast && styles.ruled}>
       <Row gap="xs">
         <Touchable
           role="link"
@@ -82,6 +88,11 @@ export const CartRow = memo(function CartRow({ line }: { line: CartLine }): Reac
 });
 
 const styles = StyleSheet.create((theme) => ({
+  ruled: {
+    paddingBottom: theme.space.md,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: theme.colors.border,
+  },
   product: (stacked: boolean) => ({
     flex: 1,
     flexDirection: stacked ? 'column' : 'row',

@@ -7,6 +7,7 @@ import { useCategories } from '../../api/categories';
 import { useLocale } from '../../lib/i18n';
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
+import { useLargeText } from '../ui/largeText';
 import { Row } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
 
@@ -31,10 +32,11 @@ function Entry(props: { icon: IconName; label: string; categoryId?: string }): R
   // The screen's edge cuts an entry in half, which shows that the strip scrolls.
   const { width } = useWindowDimensions();
   const minWidth = width / (Math.floor(width / narrowestEntry) + 0.5);
+  const isLarge = useLargeText();
   return (
     <Touchable
       role="link"
-      style={styles.entry(minWidth)}
+      style={styles.entry(minWidth, isLarge)}
       onPress={() => navigation.navigate('Search', categoryId ? { categoryId } : {})}
     >
       <View style={styles.disc}>
@@ -64,11 +66,11 @@ export function CategoryStrip(): ReactNode {
 
 const styles = StyleSheet.create((theme) => ({
   bleed: { marginHorizontal: -theme.space.lg },
-  entry: (minWidth: number) => ({
+  entry: (minWidth: number, roomy: boolean) => ({
     minWidth,
     alignItems: 'center',
     gap: theme.space.xs,
-    paddingHorizontal: theme.space.sm,
+    paddingHorizontal: roomy ? theme.space.md : theme.space.xs,
   }),
   disc: {
     padding: theme.space.lg,

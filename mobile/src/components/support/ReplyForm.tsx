@@ -5,10 +5,10 @@ import type { ReactNode } from 'react';
 import { useReplyToTicket } from '../../api/support';
 import { useLocale } from '../../lib/i18n';
 import { showToast } from '../../lib/toasts';
-import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { SubmitButton } from '../ui/FormScreen';
 import { LeaveGuard } from '../ui/LeaveGuard';
+import { DisabledReason } from '../ui/States';
 import { TextField } from '../ui/TextField';
 import { bind, useSchemaForm } from '../ui/useSchemaForm';
 
@@ -45,9 +45,7 @@ export function ReplyForm({ ticket: { id, subject, status } }: { ticket: Ticket 
       )}
       {status === 'closed' ? (
         <>
-          <AppText size="small" color="muted" centered>
-            {t('support.isClosed')}
-          </AppText>
+          <DisabledReason>{t('support.isClosed')}</DisabledReason>
           <Button label={t('support.write')} onPress={() => navigate('NewTicket', { subject })} />
         </>
       ) : (

@@ -96,7 +96,7 @@ export function OfflineBanner(): ReactNode {
   );
 }
 
-/** Says why the button beside it is disabled. It is often pinned, so it grows less than other text. */
+/** Says why the button beside it is disabled, or stands in for another. It is often pinned, so it grows less than other text. */
 export function DisabledReason({ children }: { children: string }): ReactNode {
   return (
     <AppText size="small" color="muted" centered maxFontSizeMultiplier={1.3}>

@@ -15,27 +15,27 @@ interface Props {
 }
 
 /** The whole row is the switch, so the knob is only its picture. */
-export function SwitchRow({ label, hint, value, onChange, disabled }: Props): ReactNode {
+export function SwitchRow({ label, hint, value, onChange, disabled = false }: Props): ReactNode {
   return (
     <Touchable
       role="switch"
       aria-checked={value}
       disabled={disabled}
-      style={styles.row}
+      style={[styles.row, disabled && styles.legible]}
       onPress={() => {
         haptics.tap();
         onChange(!value);
       }}
     >
       <Stack fill gap="xs">
-        <AppText>{label}</AppText>
+        <AppText color={disabled ? 'muted' : 'text'}>{label}</AppText>
         {hint && (
           <AppText size="small" color="muted">
             {hint}
           </AppText>
         )}
       </Stack>
-      <View style={styles.track(value)}>
+      <View style={styles.track(value, disabled)}>
         <View style={styles.knob} />
       </View>
     </Touchable>
@@ -44,7 +44,9 @@ export function SwitchRow({ label, hint, value, onChange, disabled }: Props): Re
 
 const styles = StyleSheet.create((theme) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: theme.space.lg },
-  track: (on: boolean) => ({
+  legible: { opacity: 1 },
+  track: (on: boolean, disabled: boolean) => ({
+    opacity: disabled ? 0.45 : 1,
     width: 50,
     padding: 3,
     alignItems: on ? 'flex-end' : 'flex-start',

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { StyleSheet } from 'react-native-unistyles';
+import { useTextScale } from '../../lib/textScale';
 import type { ToastKind } from '../../lib/toasts';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -30,11 +31,12 @@ const config = {
   info: toastWith('information-circle'),
 } satisfies Record<ToastKind, unknown>;
 
-/** Clears the tab bar and a pinned button. */
-const lift = 140;
+/** Clears the tab bar and a pinned button with a line of text, such as the cart's total. */
+const liftFor = (textScale: number): number => 120 + 48 * textScale;
 
 export function ToastHost(): ReactNode {
   const { bottom } = useSafeAreaInsets();
+  const lift = liftFor(useTextScale());
   return <Toast config={config} position="bottom" bottomOffset={bottom + lift} swipeable={false} />;
 }
 

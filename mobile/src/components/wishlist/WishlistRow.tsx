@@ -27,8 +27,8 @@ export const WishlistRow = memo(function WishlistRow({
 
   return (
     <SwipeAway enabled={isOnline} onAway={remove}>
-      <Row gap="xs" wrap={isLarge} style={styles.row}>
-        <Stack fill={!isLarge} style={isLarge && styles.wide}>
+      <Row gap="xs" style={styles.row(isLarge)}>
+        <Stack fill>
           <ProductRow product={product} onPress={() => navigation.navigate('Product', { id })} />
         </Stack>
         <IconButton
@@ -36,6 +36,7 @@ export const WishlistRow = memo(function WishlistRow({
           color="danger"
           label={t('wishlist.remove', { title })}
           disabled={!isOnline}
+          style={isLarge && styles.underThumbnail}
           onPress={remove}
         />
       </Row>
@@ -44,6 +45,15 @@ export const WishlistRow = memo(function WishlistRow({
 });
 
 const styles = StyleSheet.create((theme) => ({
-  row: { justifyContent: 'flex-end', backgroundColor: theme.colors.background },
-  wide: { width: '100%' },
+  row: (tall: boolean) => ({
+    alignItems: tall ? 'flex-start' : 'center',
+    minHeight: tall ? theme.size.thumbnail + theme.size.target + 2 * theme.space.md : undefined,
+    backgroundColor: theme.colors.background,
+  }),
+  // Large text needs the row's whole width.
+  underThumbnail: {
+    position: 'absolute',
+    top: theme.space.md + theme.size.thumbnail,
+    width: theme.size.thumbnail,
+  },
 }));

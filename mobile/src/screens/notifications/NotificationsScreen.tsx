@@ -18,12 +18,13 @@ const renderNotification = ({ item }: { item: Notification }): ReactElement => (
 export default function NotificationsScreen(): ReactNode {
   const { t } = useLocale();
   const isOnline = useOnline();
+  const query = useNotifications();
   const unread = useUnreadNotifications();
   const markAll = useMarkAllRead();
   return (
     <Screen scrolls={false}>
       <PagedList
-        query={useNotifications()}
+        query={query}
         renderItem={renderNotification}
         skeleton={<RowsSkeleton leading={44} />}
         empty={{
@@ -34,7 +35,7 @@ export default function NotificationsScreen(): ReactNode {
         header={
           <Stack gap="sm">
             <PushPrompt />
-            {unread > 0 && (
+            {query.data && unread > 0 && (
               <Button
                 kind="outline"
                 icon="checkmark-done"
