@@ -49,7 +49,8 @@ declare const rowsIn: (element: Element) => number[];
 
 export async function openWatched(page: Page, path: string): Promise<void> {
   await page.addInitScript(keepRenders);
-  await page.goto(path);
+  // What the app reads as it starts may render anything, and is not what is counted.
+  await page.goto(path, { waitUntil: 'networkidle' });
 }
 
 /** Waits until nothing has rendered for a while, so that late renders are counted too. */
