@@ -39,3 +39,28 @@ test('the text follows the browser’s size, and the active tab stays in view', 
   await expect(tab.getByText('Messages')).toHaveCSS('font-size', '28px');
   await expect(tab).toBeInViewport({ ratio: 1 });
 });
+
+test('on a narrow phone, tab labels stay apart and arrows lead to hidden tabs', async ({
+  people,
+  open,
+}) => {
+  const owner = await people.owner();
+  const user = await owner.api.updateAccount({ body: { language: 'nl' } });
+  const viewport = { width: 320, height: 640 };
+  const page = await open('/cart', { as: { ...owner, user }, language: 'nl', viewport });
+  const label = (name: string) => page.getByRole('tab').getByText(name, { exact: true });
+  await expect(async () => {
+    const sell = await label('Verkopen').boundingBox();
+    const cart = await label('Winkelwagen').boundingBox();
+    expect(cart!.x - sell!.x - sell!.width).toBeGreaterThan(4);
+  }).toPass({ timeout: 20_000 });
+
+  await page.goto('/my-store/offers');
+  const tabs = page.getByRole('main').getByRole('tab');
+  await expect(tabs.first()).toBeInViewport();
+  await expect(tabs.last()).not.toBeInViewport();
+  const strip = await tabs.first().boundingBox();
+  await page.mouse.click(viewport.width - 20, strip!.y + strip!.height / 2);
+  await expect(tabs.last()).toBeInViewport();
+  await expect(tabs.first()).toHaveAttribute('aria-selected', 'true');
+});

@@ -1,7 +1,7 @@
 import type { TextKey } from '@marketplace/contract/texts';
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../components/ui/AppText';
 import { CornerCount } from '../components/ui/Badge';
 import { Icon, type IconName } from '../components/ui/Icon';
@@ -80,9 +80,13 @@ function SpokenCount({ useCount, spoken }: TabCount): ReactNode {
 
 // A fifth of a small phone's width is too narrow for "Winkelwagen", and leaves it no room to grow.
 const pastTabEdges = { marginHorizontal: -10, maxWidth: 120 };
+// Below this width it would run into its neighbour at the usual size.
+const narrowPhone = 360;
+const smallerType = { fontSize: 10 };
 
 function TabLabel({ label, focused }: { label: TextKey; focused: boolean }): ReactNode {
   const { t } = useLocale();
+  const { width } = useWindowDimensions();
   return (
     <AppText
       size="caption"
@@ -90,7 +94,7 @@ function TabLabel({ label, focused }: { label: TextKey; focused: boolean }): Rea
       color={focused ? 'text' : 'muted'}
       numberOfLines={1}
       maxFontSizeMultiplier={1}
-      style={pastTabEdges}
+      style={[pastTabEdges, width < narrowPhone && smallerType]}
     >
       {t(label)}
     </AppText>

@@ -1,8 +1,9 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from './AppText';
 import { CountBadge } from './Badge';
+import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 interface Props<Name> {
@@ -13,12 +14,30 @@ interface Props<Name> {
 
 const centred = { flexGrow: 1, justifyContent: 'center' } as const;
 
+type Side = 'back' | 'forward';
+
+/** Says that more tabs lie this way. A keyboard and a screen reader reach them without it. */
+function EdgeArrow({ side, onPress }: { side: Side; onPress: () => void }): ReactNode {
+  return (
+    <Pressable aria-hidden tabIndex={-1} style={styles.arrow(side)} onPress={onPress}>
+      <Icon name={side === 'back' ? 'chevron-back' : 'chevron-forward'} size={20} color="muted" />
+    </Pressable>
+  );
+}
+
+// An end this near hides only the strip's padding.
+const nearEnd = 16;
+
 /** Underlined tabs for the parts of one screen. Where they do not fit, they scroll to the active one. */
 export function TabStrip<Name extends string>({ tabs, active, onChange }: Props<Name>): ReactNode {
   const scroller = useRef<ScrollView>(null);
   const { width } = useWindowDimensions();
   const [middles, setMiddles] = useState<Partial<Record<Name, number>>>({});
   const middle = middles[active];
+  const [shownWidth, setShownWidth] = useState(width);
+  const [fullWidth, setFullWidth] = useState(0);
+  const [offset, setOffset] = useState(0);
+  const scrollBy = (x: number): void => scroller.current?.scrollTo({ x: Math.max(0, offset + x) });
   useEffect(() => {
     if (middle) scroller.current?.scrollTo({ x: Math.max(0, middle - width / 2) });
   }, [middle, width]);
@@ -30,6 +49,10 @@ export function TabStrip<Name extends string>({ tabs, active, onChange }: Props<
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={centred}
+        scrollEventThrottle={50}
+        onLayout={({ nativeEvent }) => setShownWidth(nativeEvent.layout.width)}
+        onContentSizeChange={setFullWidth}
+        onScroll={({ nativeEvent }) => setOffset(nativeEvent.contentOffset.x)}
       >
         <View role="tablist" style={styles.tabs}>
           {tabs.map(({ name, label, count }) => (
@@ -55,6 +78,10 @@ export function TabStrip<Name extends string>({ tabs, active, onChange }: Props<
           ))}
         </View>
       </ScrollView>
+      {offset > nearEnd && <EdgeArrow side="back" onPress={() => scrollBy(-shownWidth / 2)} />}
+      {fullWidth - shownWidth - offset > nearEnd && (
+        <EdgeArrow side="forward" onPress={() => scrollBy(shownWidth / 2)} />
+      )}
     </View>
   );
 }
@@ -65,6 +92,17 @@ const styles = StyleSheet.create((theme) => ({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: theme.colors.border,
   },
+  arrow: (side: Side) => ({
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: side === 'back' ? 0 : undefined,
+    right: side === 'back' ? undefined : 0,
+    width: theme.size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: theme.colors.background,
+  }),
   tabs: { flexDirection: 'row', gap: theme.space.lg, paddingHorizontal: theme.space.lg },
   tab: (active: boolean) => ({
     flexDirection: 'row',
