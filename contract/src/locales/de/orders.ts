@@ -49,7 +49,7 @@ export default {
   empty: 'Noch keine Bestellungen',
   noneHere: 'Keine Bestellungen',
   noneHereHint: 'Sie werden benachrichtigt, sobald eine Bestellung bezahlt ist.',
-  andMore: '{{title}} + {{others}} weitere',
+  severalProducts: '{{products}} Produkte: {{title}}, …',
   filter: {
     paid: 'Zu versenden',
     shipped: 'Unterwegs',

@@ -30,7 +30,7 @@ export default {
   customer: 'Angefragt von',
   serviceType: 'Übergabe des Geräts',
   service: {
-    visit_shop: 'Im Geschäft abgeben',
+    visit_shop: 'Abgabe im Geschäft',
     pickup: 'Abholung',
   },
   pickupAddress: 'Abholadresse',

@@ -47,7 +47,7 @@ export default {
   empty: 'No orders yet',
   noneHere: 'No orders here',
   noneHereHint: 'You get a notification when an order is paid.',
-  andMore: '{{title}} and {{others}} more',
+  severalProducts: '{{products}} products: {{title}}, …',
   filter: {
     paid: 'To ship',
     shipped: 'On the way',

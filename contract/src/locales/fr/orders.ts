@@ -49,7 +49,7 @@ export default {
   empty: 'Aucune commande pour l’instant',
   noneHere: 'Aucune commande ici',
   noneHereHint: 'Vous recevez une notification dès qu’une commande est payée.',
-  andMore: '{{title}} et {{others}} de plus',
+  severalProducts: '{{products}} produits : {{title}}, …',
   filter: {
     paid: 'À expédier',
     shipped: 'En route',

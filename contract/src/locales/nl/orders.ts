@@ -49,7 +49,7 @@ export default {
   empty: 'Nog geen bestellingen',
   noneHere: 'Geen bestellingen',
   noneHereHint: 'Je krijgt een melding zodra een bestelling is betaald.',
-  andMore: '{{title}} en nog {{others}}',
+  severalProducts: '{{products}} producten: {{title}}, …',
   filter: {
     paid: 'Te verzenden',
     shipped: 'Onderweg',

@@ -51,8 +51,10 @@ export const UnsentRow = memo(function UnsentRow({ unsent }: { unsent: Unsent })
     <Bubble isOwn text={text} photo={photo} writer={t('chat.you')}>
       {failed ? (
         <>
-          <ErrorText>{`${t('chat.notSent')} ${t(reason ?? 'chat.sendsOnReturn')}`}</ErrorText>
-          <Row wrap>
+          <ErrorText
+            style={styles.reason}
+          >{`${t('chat.notSent')} ${t(reason ?? 'chat.sendsOnReturn')}`}</ErrorText>
+          <Row wrap style={styles.choices}>
             <Button kind="link" label={t('chat.discard')} onPress={() => dropMessage(key)} />
             <Button
               kind="outline"
@@ -71,4 +73,8 @@ export const UnsentRow = memo(function UnsentRow({ unsent }: { unsent: Unsent })
   );
 });
 
-const styles = StyleSheet.create((theme) => ({ day: { paddingVertical: theme.space.md } }));
+const styles = StyleSheet.create((theme) => ({
+  day: { paddingVertical: theme.space.md },
+  reason: { textAlign: 'right' },
+  choices: { justifyContent: 'flex-end' },
+}));

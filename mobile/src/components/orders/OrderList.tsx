@@ -14,12 +14,12 @@ const OrderRow = memo(function OrderRow({ order }: { order: OrderSummary }): Rea
   const { t, date } = locale;
   const { navigate } = useNavigation();
   const { titleSnapshot: title, cover } = order.firstLine;
-  const others = order.lineCount - 1;
+  const products = order.lineCount;
   return (
     <DealRow
       isPublic
       cover={cover}
-      title={others > 0 ? t('orders.andMore', { title, others }) : title}
+      title={products > 1 ? t('orders.severalProducts', { title, products }) : title}
       facts={[otherPartyOf(order), `#${order.number}`, date(order.createdAt)]}
       priceCents={order.totalCents}
       standing={standingOf(order, locale)}

@@ -12,6 +12,7 @@ import { Heading } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { PagedList } from '../ui/PagedList';
 import { Sheet } from '../ui/Sheet';
+import { RowsSkeleton } from '../ui/Skeleton';
 import { Stack } from '../ui/Stack';
 import { TextField } from '../ui/TextField';
 import { CountryFilter } from './CountryFilter';
@@ -62,6 +63,7 @@ function StoreSearch({ service, onChoose }: Omit<Props, 'onClose'>): ReactNode {
       <PagedList
         query={stores}
         renderItem={renderStore}
+        skeleton={<RowsSkeleton leading={44} />}
         empty={{
           icon: 'storefront-outline',
           title: t('storePicker.none'),
