@@ -1,4 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
+import type { TextKey } from '@marketplace/contract/texts';
 import type { Page } from '@playwright/test';
 import { accessibilityFaults } from '../../support/accessibility';
 import { expect, test as journey } from '../../support/journey';
@@ -56,12 +57,13 @@ export const blank = 'about:blank';
 
 /**
  * Opens `path` and stops while its `read` is loading, has failed and is offline, then lets it
- * through. The device must not have stored that read before.
+ * through. The device must not have stored that read before. `opener` is the button of a sheet
+ * that makes the read.
  */
 export async function stopsBeforeData(
   page: Page,
   name: string,
-  { path, read }: { path: string; read: RegExp },
+  { path, read, opener }: { path: string; read: RegExp; opener?: TextKey },
 ): Promise<void> {
   let fail = (): void => {};
   const failing = new Promise<void>((resolve) => (fail = resolve));
@@ -71,6 +73,7 @@ export async function stopsBeforeData(
     await route.fulfill({ status: 400, json: { code: 'internal', message: t('errors.internal') } });
   });
   await page.goto(path);
+  if (opener) await button(page, opener).click();
   await expect(page.getByRole('progressbar', { name: t('app.loading') }).first()).toBeVisible();
   await stop(page, `${name}-loading`);
 
