@@ -64,11 +64,11 @@ async function productGrid({ people, phoneOf, rowCount }: Stage): Promise<Needle
 
   const scrolling = await scrollThrough(page, rowCount, 1);
   const tile = page.getByRole('link', { name: rowTitle(rowCount) }).locator('..');
-  const addToCart = async (): Promise<void> => {
+  const putOneInCart = async (): Promise<void> => {
     await tile.getByRole('button', { name: 'Add to cart' }).click();
     await page.getByText('Added to').waitFor();
   };
-  return { scrolling, 'adding one to the cart': await bystanders(page, addToCart, rowCount) };
+  return { scrolling, 'adding one to the cart': await bystanders(page, putOneInCart, rowCount) };
 }
 
 async function storeInbox({ people, phoneOf, rowCount }: Stage): Promise<Needless> {
