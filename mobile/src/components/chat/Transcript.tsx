@@ -64,6 +64,8 @@ function InReadingOrder<Line>(props: Props<Line>): ReactNode {
   function resize(size: { height: number } | { contentHeight: number }): void {
     const before = place.current;
     const now = (place.current = { ...before, ...size, oldest });
+    // Either size may come first, and a thread without its content's would seem to be at its head.
+    if (now.contentHeight === 0) return;
     if (now.follows) scrollTo(now.contentHeight - now.height);
     // Earlier lines have come in above, and must not push the reader's place down.
     else if (oldest !== before.oldest) scrollTo(now.top + now.contentHeight - before.contentHeight);
