@@ -13,6 +13,14 @@ import { charge, livePayment, stopPayment, syncPayment, totalOf, type Payment } 
 import { providerOf } from './provider';
 import { isUnpaid, payableOrders, unpaidOrders, type Checkout } from './unpaid';
 
+interface PageVisitor {
+  returnTo: ClientKind;
+  language: Language;
+}
+
+// By the payment's ref. The provider refuses to create one twice, so a double tap shares the call.
+const pagesUnderWay = new Map<string, Promise<void>>();
+
 /**
  * The page of a checkout's live payment, created at the provider on first use. If the provider does
  * not answer there is none, and the orders wait for the buyer to pay again.
@@ -20,13 +28,29 @@ import { isUnpaid, payableOrders, unpaidOrders, type Checkout } from './unpaid';
 export async function paymentPageOf(
   context: Context,
   checkoutId: string,
-  { returnTo, language }: { returnTo: ClientKind; language: Language },
+  visitor: PageVisitor,
 ): Promise<string | undefined> {
   const payment = await livePayment(context, checkoutId);
   if (!payment || payment.pageUrl) return payment?.pageUrl ?? undefined;
-  const unpaid = await unpaidOrders(context, checkoutId);
+
+  const { ref } = payment;
+  const creation =
+    pagesUnderWay.get(ref) ??
+    createPage(context, payment, visitor).finally(() => pagesUnderWay.delete(ref));
+  pagesUnderWay.set(ref, creation);
+  await creation;
+  // Another request may have replaced the payment meanwhile.
+  return (await livePayment(context, checkoutId))?.pageUrl ?? undefined;
+}
+
+async function createPage(
+  context: Context,
+  payment: Payment,
+  { returnTo, language }: PageVisitor,
+): Promise<void> {
+  const unpaid = await unpaidOrders(context, payment.checkoutId);
   const [first] = unpaid;
-  if (!first) return undefined;
+  if (!first) return;
 
   const number = unpaid.map((order) => order.number).join(', ');
   const page = `orders/${first.id}`;
@@ -45,8 +69,6 @@ export async function paymentPageOf(
   } catch (error) {
     context.log.warn({ err: error }, 'payment could not be created');
   }
-  // A twin request may have created the payment, or replaced it, meanwhile.
-  return (await livePayment(context, checkoutId))?.pageUrl ?? undefined;
 }
 
 function fits(payment: Payment, unpaid: OrderRow[], method: PaymentMethod): boolean {
