@@ -22,11 +22,15 @@ export function recheckOnline(): void {
 }
 
 /** Any answer short of a server failure, a rate limit included, shows that the server is there. */
-function serverAnswers(): Promise<boolean> {
-  return fetch(healthUrl, { signal: AbortSignal.timeout(probeMs.patience) }).then(
-    ({ status }) => status < 500,
-    () => false,
-  );
+async function serverAnswers(): Promise<boolean> {
+  try {
+    const response = await fetch(healthUrl, { signal: AbortSignal.timeout(probeMs.patience) });
+    // A request stays open until its answer is read.
+    await response.text();
+    return response.status < 500;
+  } catch {
+    return false;
+  }
 }
 
 /** Keeps `online` true to the server. Call it once. */

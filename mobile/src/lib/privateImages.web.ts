@@ -45,8 +45,8 @@ async function loadImage(
   if (copy) return copy;
   try {
     const response = await fetch(imageUrl(key, width), { headers: authorization(), signal });
-    if (!response.ok) return undefined;
     const image = await response.blob();
+    if (!response.ok) return undefined;
     if (session.get() === owner) keep(keptAs(width), image);
     return image;
   } catch {

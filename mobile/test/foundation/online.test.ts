@@ -37,6 +37,13 @@ test('the server decides, whatever Android thinks of the internet', async () => 
   unsubscribe();
 });
 
+test('a probe reads its answer, which ends the request', async () => {
+  const text = jest.fn(async () => '');
+  fetch.mockResolvedValueOnce({ status: 200, text });
+  await systemReports(true);
+  expect(text).toHaveBeenCalled();
+});
+
 test('a probe that fails after a later one has answered is ignored', async () => {
   fetch.mockReturnValueOnce(new Promise((_, reject) => setTimeout(reject, 1000)));
   recheckOnline();
