@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { afterEach, describe, expect, test, vi } from 'vitest';
@@ -199,6 +200,32 @@ describe('paying again', () => {
     await bankSettles(refOf(paymentUrl));
     await shop.expectProviderToKeep(refOf(paymentUrl), 0);
     await shop.expectProviderToKeep(refOf(second.paymentUrl), 5188);
+    expect(await statusesOf(buyer, orders)).toEqual(['paid', 'paid']);
+  });
+
+  test.each([
+    ['with one key', 'tap'],
+    ['without a key', undefined],
+  ])('a double tap %s makes one payment, whose page both taps get', async (_, idempotencyKey) => {
+    const { buyer, orders, paymentUrl } = await shop.checkOutBoth();
+    await onPaymentPage(paymentUrl, 'fail');
+    const paymentsBefore = books.payments.size;
+    const tap = () => buyer.call('payOrder', { params: { id: orders[0]!.id }, idempotencyKey });
+    const { create } = provider;
+    let secondTap: ReturnType<typeof tap> | undefined;
+    // The second tap arrives while the provider's answer to the first is on its way.
+    vi.spyOn(provider, 'create').mockImplementationOnce(async (payment) => {
+      const page = await create(payment);
+      secondTap = tap();
+      return setTimeout(500, page);
+    });
+
+    const first = await tap();
+    const second = await secondTap;
+    expect(first.paymentUrl).toBeDefined();
+    expect(second?.paymentUrl).toBe(first.paymentUrl);
+    expect(books.payments.size).toBe(paymentsBefore + 1);
+    await onPaymentPage(first.paymentUrl, 'pay');
     expect(await statusesOf(buyer, orders)).toEqual(['paid', 'paid']);
   });
 

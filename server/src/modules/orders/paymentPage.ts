@@ -34,11 +34,18 @@ export async function paymentPageOf(
   if (!payment || payment.pageUrl) return payment?.pageUrl ?? undefined;
 
   const { ref } = payment;
-  const creation =
-    pagesUnderWay.get(ref) ??
-    createPage(context, payment, visitor).finally(() => pagesUnderWay.delete(ref));
-  pagesUnderWay.set(ref, creation);
-  await creation;
+  if (!pagesUnderWay.has(ref)) {
+    const creation = createPage(context, payment, visitor).finally(() => pagesUnderWay.delete(ref));
+    pagesUnderWay.set(ref, creation);
+  }
+  return pageOnceCreated(context, payment);
+}
+
+async function pageOnceCreated(
+  context: Context,
+  { ref, checkoutId }: Payment,
+): Promise<string | undefined> {
+  await pagesUnderWay.get(ref);
   // Another request may have replaced the payment meanwhile.
   return (await livePayment(context, checkoutId))?.pageUrl ?? undefined;
 }
@@ -84,7 +91,8 @@ export async function reviewLastAttempt(
   const payment = await livePayment(context, checkout.checkoutId);
   if (!payment) return;
   const unpaid = await transact(context, (tx) => payableOrders(tx, checkout));
-  const usable = payment.pageUrl && fits(payment, unpaid, method);
+  // The second tap of a double tap must not stop the payment that the first is still creating.
+  const usable = fits(payment, unpaid, method) && (await pageOnceCreated(context, payment));
   await (usable ? syncPayment : stopPayment)(context, payment);
 }
 
