@@ -50,14 +50,19 @@ function totalsOf(subtotalCents: number, shippingCents: number): CartTotals {
   return { subtotalCents, shippingCents, totalCents: subtotalCents + shippingCents };
 }
 
+/** The lines that the totals count, and that checkout buys. */
+export function buyable(lines: CartLine[]): CartLine[] {
+  return lines.filter((line) => !line.unavailable);
+}
+
 /** Adds a cart up. A store charges its shipping once, and only if it has something to send. */
 export function priceCart(contents: { store: SellingStore; lines: CartLine[] }[]): Cart {
   const groups = contents
     .filter(({ lines }) => lines.length > 0)
     .map(({ store, lines }) => {
-      const buyable = lines.filter((line) => !line.unavailable);
-      const subtotal = sum(buyable, (line) => line.unitPriceCents * line.quantity);
-      return { store, lines, ...totalsOf(subtotal, buyable.length > 0 ? store.shippingCents : 0) };
+      const counted = buyable(lines);
+      const subtotal = sum(counted, (line) => line.unitPriceCents * line.quantity);
+      return { store, lines, ...totalsOf(subtotal, counted.length > 0 ? store.shippingCents : 0) };
     });
   const subtotal = sum(groups, (group) => group.subtotalCents);
   const shipping = sum(groups, (group) => group.shippingCents);

@@ -11,6 +11,9 @@ export const offerStatuses = [
 ] as const;
 export type OfferStatus = (typeof offerStatuses)[number];
 
+/** One side still has to answer the other. */
+export const openOfferStatuses: readonly OfferStatus[] = ['submitted', 'countered'];
+
 export const offerParties = ['sender', 'store'] as const;
 export type OfferParty = (typeof offerParties)[number];
 export const offerRoles = [...offerParties, 'system'] as const;

@@ -1,5 +1,6 @@
 import type { adminRoutes, ReviewedStore } from '@marketplace/contract/admin';
 import type { Page } from '@marketplace/contract/fields';
+import { openOfferStatuses } from '@marketplace/contract/offerFlow';
 import type { RouteParts } from '@marketplace/contract/route';
 import { text, type Text } from '@marketplace/contract/texts';
 import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
@@ -55,7 +56,7 @@ async function announceOpenDeals(tx: Transaction, store: StoreRow): Promise<void
   const openOffers = await tx.db
     .select({ id: offers.id, senderId: offers.senderId })
     .from(offers)
-    .where(and(eq(offers.storeId, store.id), inArray(offers.status, ['submitted', 'countered'])));
+    .where(and(eq(offers.storeId, store.id), inArray(offers.status, openOfferStatuses)));
   for (const { id, senderId } of openOffers) {
     tx.publish(recordChanged({ kind: 'offer', id }, [senderId, store.ownerId]));
   }

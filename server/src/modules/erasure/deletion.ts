@@ -4,6 +4,7 @@ import {
   type DeletionBlocker,
   type DeletionOutlook,
 } from '@marketplace/contract/erasure';
+import { openOfferStatuses } from '@marketplace/contract/offerFlow';
 import { openOrderStatuses } from '@marketplace/contract/orderFlow';
 import { deviceAtShopStatuses, repairFlow } from '@marketplace/contract/repairFlow';
 import { text } from '@marketplace/contract/texts';
@@ -30,7 +31,7 @@ const closableRepairStatuses = repairFlow.steps
   .map(({ from }) => from);
 
 const openOffers = (person: Party): SQL | undefined =>
-  and(involving(person, shared.offers), inArray(offers.stage, ['needs_reply', 'waiting']));
+  and(involving(person, shared.offers), inArray(offers.status, openOfferStatuses));
 const openRepairs = (person: Party): SQL | undefined =>
   and(involving(person, shared.repairs), inArray(repairs.status, closableRepairStatuses));
 

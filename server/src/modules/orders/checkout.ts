@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { exceedsStock, linesOf, type Cart, type CartLine } from '@marketplace/contract/cart';
+import {
+  buyable,
+  exceedsStock,
+  linesOf,
+  type Cart,
+  type CartLine,
+} from '@marketplace/contract/cart';
 import { paymentMinutes } from '@marketplace/contract/orderFlow';
 import type { CheckoutForm } from '@marketplace/contract/orders';
 import { text } from '@marketplace/contract/texts';
@@ -13,8 +19,6 @@ import { readCart, removeCartLines } from '../catalogue/cart';
 import { lockProducts, reserveStock } from '../catalogue/stock';
 import { orderEngine } from './engine';
 import { charge, requireOffered } from './payments';
-
-const buyable = (lines: CartLine[]): CartLine[] => lines.filter((line) => !line.unavailable);
 
 /** Each line's problem is given under its product's id. */
 function notEnoughStock(lines: CartLine[]): Refusal {
