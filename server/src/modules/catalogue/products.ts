@@ -6,6 +6,7 @@ import { found } from '../../core/refusal';
 import { products, wishlistItems } from '../../db/schema/catalogue';
 import { stores } from '../../db/schema/stores';
 import { given, isoText, prepared } from '../../db/statements';
+import { keysAndCover } from '../media/photos';
 import { storeSummaryColumns } from '../stores/stores';
 
 /** Written without parameters, so that a prepared statement can use the partial indexes. */
@@ -28,8 +29,7 @@ export const summaryColumns = {
 export type SummaryRow = Pick<typeof products.$inferSelect, keyof typeof summaryColumns>;
 
 export function summaryOf<Row extends SummaryRow>(row: Row): Row & ProductSummary {
-  const imageKeys = row.photos.map(({ key }) => key);
-  return Object.assign(row, { currency: 'EUR' as const, imageKeys, cover: row.photos[0] ?? null });
+  return Object.assign(row, keysAndCover(row.photos), { currency: 'EUR' as const });
 }
 
 const selectProduct = prepared((db) =>

@@ -16,6 +16,11 @@ export const photoColumns = {
   blurhash: photos.blurhash,
 };
 
+/** How a record's summary shows its photos. */
+export function keysAndCover(attached: Photo[]): { imageKeys: string[]; cover: Photo | null } {
+  return { imageKeys: attached.map(({ key }) => key), cover: attached[0] ?? null };
+}
+
 export function fileName(key: string, rendition: Rendition): string {
   return `${key}-${rendition}.jpg`;
 }

@@ -2,7 +2,7 @@ import { photoLimits, thumbnailWidths } from '@marketplace/contract/media';
 import { text, type Text } from '@marketplace/contract/texts';
 import { encode } from 'blurhash';
 import sharp, { type Sharp } from 'sharp';
-import { Refusal } from '../../core/refusal';
+import { invalid, Refusal } from '../../core/refusal';
 
 export type Rendition = 'full' | (typeof thumbnailWidths)[number];
 
@@ -21,7 +21,7 @@ const blurSide = 24;
 // Every upload is a different image, so libvips' cache would only hold memory.
 sharp.cache(false);
 
-const refused = (reason: Text): Refusal => new Refusal(422, reason, { fields: { photo: reason } });
+const refused = (reason: Text): Refusal => invalid('photo', reason);
 
 /** Reads only the header, so that an oversized image is refused before it takes any memory. */
 async function inspect(upload: Buffer): Promise<void> {

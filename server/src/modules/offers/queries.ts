@@ -19,6 +19,7 @@ import { users } from '../../db/schema/accounts';
 import { offers, offerSettlements as settlements } from '../../db/schema/offers';
 import { stores } from '../../db/schema/stores';
 import { given, onlyRow, prepared, preparedByShape } from '../../db/statements';
+import { keysAndCover } from '../media/photos';
 import { storeSummaryColumns } from '../stores/stores';
 
 type OfferQuery = RouteParts<typeof offerRoutes.listOffers>['query'];
@@ -39,11 +40,9 @@ type SummaryRow = typeof offers.$inferSelect &
   Pick<OfferSummary, 'senderName' | 'store' | 'settlement'>;
 
 function summaryFor<Row extends SummaryRow>(userId: string, row: Row): Row & OfferSummary {
-  return Object.assign(row, {
+  return Object.assign(row, keysAndCover(row.photos), {
     role: row.senderId === userId ? ('sender' as const) : ('store' as const),
     agreedPriceCents: row.status === 'accepted' ? standingPriceCents(row) : null,
-    imageKeys: row.photos.map(({ key }) => key),
-    cover: row.photos[0] ?? null,
   });
 }
 

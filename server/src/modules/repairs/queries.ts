@@ -12,6 +12,7 @@ import { users } from '../../db/schema/accounts';
 import { repairs } from '../../db/schema/repairs';
 import { stores } from '../../db/schema/stores';
 import { given, prepared } from '../../db/statements';
+import { keysAndCover } from '../media/photos';
 import { storeSummaryColumns } from '../stores/stores';
 
 type RepairQuery = RouteParts<typeof repairRoutes.listRepairs>['query'];
@@ -24,10 +25,8 @@ const summaryColumns = {
 };
 
 function summaryFor<Row extends SummaryRow>(userId: string, row: Row): Row & RepairSummary {
-  return Object.assign(row, {
+  return Object.assign(row, keysAndCover(row.photos), {
     role: row.requesterId === userId ? ('requester' as const) : ('store' as const),
-    imageKeys: row.photos.map(({ key }) => key),
-    cover: row.photos[0] ?? null,
   });
 }
 
