@@ -1,14 +1,10 @@
-import font from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf';
-import createIconSet from '@expo/vector-icons/createIconSet';
+import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import type { Color } from '../../styles/themes';
-import { iconGlyphs } from './iconGlyphs';
 
-export type IconName = keyof typeof iconGlyphs;
-
-const Ionicons = createIconSet(iconGlyphs, 'ionicons', font);
+export type IconName = keyof typeof Ionicons.glyphMap;
 
 interface Props {
   name: IconName;
