@@ -8,10 +8,10 @@ import { useLocale } from '../../lib/i18n';
 import { ProductRow } from '../catalogue/ProductRow';
 import { AppText } from '../ui/AppText';
 import { Button, IconButton } from '../ui/Button';
+import { SearchField } from '../ui/SearchField';
 import { RowsSkeleton } from '../ui/Skeleton';
 import { Row, Stack } from '../ui/Stack';
 import { Awaiting } from '../ui/States';
-import { QueryField } from './QueryField';
 
 const suggestionCount = 4;
 
@@ -49,7 +49,7 @@ export function QuickSearch({ onClose }: { onClose: () => void }): ReactNode {
         <Row gap="xs" style={styles.bar}>
           <IconButton icon="chevron-back" label={t('app.close')} onPress={onClose} />
           <Stack fill>
-            <QueryField ref={field} onPause={setQ} onSubmit={showAll} />
+            <SearchField label={t('search.field')} ref={field} onPause={setQ} onSubmit={showAll} />
           </Stack>
         </Row>
         {q !== '' && (

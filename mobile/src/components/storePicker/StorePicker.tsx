@@ -1,5 +1,4 @@
 import type { Country } from '@marketplace/contract/countries';
-import { searchLength } from '@marketplace/contract/limits';
 import type { Store, StoreService } from '@marketplace/contract/stores';
 import { useCallback, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -7,14 +6,12 @@ import { StyleSheet } from 'react-native-unistyles';
 import { useRecentStores, useStores } from '../../api/stores';
 import { deviceCountry } from '../../lib/deviceCountry';
 import { useLocale } from '../../lib/i18n';
-import { useDebounced } from '../../lib/useDebounced';
 import { Heading } from '../ui/AppText';
-import { Icon } from '../ui/Icon';
 import { PagedList } from '../ui/PagedList';
+import { SearchField } from '../ui/SearchField';
 import { Sheet } from '../ui/Sheet';
 import { RowsSkeleton } from '../ui/Skeleton';
 import { Stack } from '../ui/Stack';
-import { TextField } from '../ui/TextField';
 import { CountryFilter } from './CountryFilter';
 import { StoreRow } from './StoreRow';
 
@@ -36,9 +33,8 @@ export function StorePicker({ onClose, ...props }: Props): ReactNode {
 
 function StoreSearch({ service, onChoose }: Omit<Props, 'onClose'>): ReactNode {
   const { t } = useLocale();
-  const [typed, setTyped] = useState('');
+  const [q, setQ] = useState('');
   const [country, setCountry] = useState<Country>();
-  const q = useDebounced(typed.trim());
   const stores = useStores({ accepts: service, q, country, near: deviceCountry() });
   const { data: recent = [] } = useRecentStores(service);
   const renderStore = useCallback(
@@ -49,16 +45,7 @@ function StoreSearch({ service, onChoose }: Omit<Props, 'onClose'>): ReactNode {
   return (
     <>
       <View style={styles.search}>
-        <TextField
-          hideLabel
-          kind="search"
-          label={t('storePicker.search')}
-          placeholder={t('storePicker.search')}
-          leading={<Icon name="search-outline" size={20} color="muted" />}
-          maxLength={searchLength.max}
-          value={typed}
-          onChange={setTyped}
-        />
+        <SearchField label={t('storePicker.search')} onPause={setQ} />
       </View>
       <PagedList
         query={stores}

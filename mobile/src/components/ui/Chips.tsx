@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { haptics } from '../../lib/haptics';
 import { AppText } from './AppText';
-import { countLabel } from './Badge';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Stack';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -11,14 +10,12 @@ interface ChipProps extends TouchableProps {
   label: string;
   selected?: boolean;
   icon?: IconName;
-  count?: number;
 }
 
 export function Chip({
   label,
   selected = false,
   icon,
-  count,
   onPress,
   style,
   ...props
@@ -37,11 +34,6 @@ export function Chip({
       <AppText size="small" color={ink}>
         {label}
       </AppText>
-      {count !== undefined && (
-        <AppText size="small" bold color={ink}>
-          {countLabel(count)}
-        </AppText>
-      )}
     </Touchable>
   );
 }
@@ -49,8 +41,6 @@ export function Chip({
 export interface ChipOption<Value> {
   value: Value;
   label: string;
-  icon?: IconName;
-  count?: number;
 }
 
 interface ChipGroupProps<Value> {
@@ -70,14 +60,14 @@ export function ChipGroup<Value extends string>({
 }: ChipGroupProps<Value>): ReactNode {
   return (
     <Row wrap role="radiogroup" aria-label={label}>
-      {options.map(({ value: option, ...look }) => (
+      {options.map((option) => (
         <Chip
-          key={option}
-          {...look}
+          key={option.value}
+          label={option.label}
           role="radio"
-          aria-checked={option === value}
-          selected={option === value}
-          onPress={() => onChange(option)}
+          aria-checked={option.value === value}
+          selected={option.value === value}
+          onPress={() => onChange(option.value)}
         />
       ))}
     </Row>

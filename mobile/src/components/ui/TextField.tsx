@@ -39,9 +39,8 @@ export interface TextFieldProps extends FieldLabels, Omit<TextInputProps, 'onCha
   onChange: (value: string) => void;
   kind?: keyof typeof keypads;
   hideLabel?: boolean;
-  /** Inside the box, before and after the text. */
+  /** Inside the box, before the text. */
   leading?: ReactNode;
-  trailing?: ReactNode;
   /** The field that the return key moves on to. */
   next?: RefObject<Pick<TextInput, 'focus'> | null>;
   ref?: Ref<Pick<TextInput, 'focus' | 'blur'>>;
@@ -55,7 +54,6 @@ export function TextField({
   hideLabel,
   kind = 'text',
   leading,
-  trailing,
   onChange,
   onFocus,
   onBlur,
@@ -114,7 +112,6 @@ export function TextField({
             onBlur?.(event);
           }}
         />
-        {trailing}
         {isSecret && (
           <IconButton
             icon={revealed ? 'eye-off-outline' : 'eye-outline'}

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useShoppingCart } from '../../api/cart';
 import { StoreGroup } from '../../components/cart/StoreGroup';
+import { useBrowseAction } from '../../components/search/useBrowseAction';
 import { Button } from '../../components/ui/Button';
 import { Fact } from '../../components/ui/FactsBox';
 import { Screen } from '../../components/ui/Screen';
@@ -15,13 +16,13 @@ import { useRefetchOnFocus } from '../../lib/useRefetchOnFocus';
 export default function CartScreen(): ReactNode {
   const { t, euros } = useLocale();
   const navigation = useNavigation();
+  const browse = useBrowseAction();
   const isOnline = useOnline();
   const query = useShoppingCart();
   useRefetchOnFocus(query);
   const cart = query.data;
 
   if (!cart?.groups.length) {
-    const browse = { label: t('search.browse'), onPress: () => navigation.navigate('Search', {}) };
     return (
       <Screen>
         {cart ? (

@@ -3,8 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { useProducts } from '../../api/products';
 import { ProductGrid } from '../../components/catalogue/ProductGrid';
 import { Filters, type FilterValues } from '../../components/search/Filters';
-import { QueryField } from '../../components/search/QueryField';
 import { Screen } from '../../components/ui/Screen';
+import { SearchField } from '../../components/ui/SearchField';
 import { Stack } from '../../components/ui/Stack';
 import { useLocale } from '../../lib/i18n';
 
@@ -22,7 +22,7 @@ function Results({ start, onClear }: { start: Start; onClear: () => void }): Rea
       query={useProducts({ ...filters, q })}
       header={
         <Stack gap="sm">
-          <QueryField initial={q} onPause={setQ} />
+          <SearchField label={t('search.field')} initial={q} onPause={setQ} />
           <Filters value={filters} onChange={setFilters} />
         </Stack>
       }

@@ -1,7 +1,7 @@
 import type { ProductSummary } from '@marketplace/contract/products';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useWishlist } from '../../api/wishlist';
+import { useBrowseAction } from '../../components/search/useBrowseAction';
 import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
 import { WishlistRow } from '../../components/wishlist/WishlistRow';
@@ -13,7 +13,7 @@ const renderRow = ({ item }: { item: ProductSummary }): ReactElement => (
 
 export default function WishlistScreen(): ReactNode {
   const { t } = useLocale();
-  const navigation = useNavigation();
+  const browse = useBrowseAction();
   return (
     <Screen scrolls={false}>
       <PagedList
@@ -23,7 +23,7 @@ export default function WishlistScreen(): ReactNode {
           icon: 'heart-outline',
           title: t('wishlist.empty'),
           hint: t('wishlist.emptyHint'),
-          action: { label: t('search.browse'), onPress: () => navigation.navigate('Search', {}) },
+          action: browse,
         }}
       />
     </Screen>

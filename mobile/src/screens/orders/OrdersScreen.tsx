@@ -1,12 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { OrderList } from '../../components/orders/OrderList';
+import { useBrowseAction } from '../../components/search/useBrowseAction';
 import { Screen } from '../../components/ui/Screen';
 import { useLocale } from '../../lib/i18n';
 
 export default function OrdersScreen(): ReactNode {
   const { t } = useLocale();
-  const { navigate } = useNavigation();
+  const browse = useBrowseAction();
   return (
     <Screen scrolls={false}>
       <OrderList
@@ -14,7 +14,7 @@ export default function OrdersScreen(): ReactNode {
         empty={{
           icon: 'cube-outline',
           title: t('orders.empty'),
-          action: { label: t('search.browse'), onPress: () => navigate('Search', {}) },
+          action: browse,
         }}
       />
     </Screen>
