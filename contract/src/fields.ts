@@ -6,7 +6,8 @@ import { priceRangeProblem } from './money';
 import { problem } from './problems';
 import type { TextKey } from './texts';
 
-export const id = z.uuid();
+// Some clients write UUIDs in capitals, and events and caches compare them as text.
+export const id = z.uuid().toLowerCase();
 export const idParams = z.object({ id });
 export const timestamp = z.string().meta({ format: 'date-time' });
 export const language = z.enum(languages);
@@ -14,7 +15,7 @@ export const country = z.enum(countries, problem('fields.country'));
 
 /** The id of something that the person picks from a list. */
 export function chosenId(ifMissing: TextKey): z.ZodUUID {
-  return z.uuid(problem(ifMissing));
+  return z.uuid(problem(ifMissing)).toLowerCase();
 }
 
 // PostgreSQL cannot store NUL, and half a surrogate pair or a noncharacter is no character.

@@ -84,3 +84,11 @@ test('signing out closes the socket, which hears no later message', async () => 
   expect(await socket.closed).toBe(sessionEndedCloseCode);
   expect(textsIn(socket, 'message.new')).toEqual([]);
 });
+
+test('an id that is sent in capitals reaches the other party as they know it', async () => {
+  const { buyer, owner, id, say } = await startChat(server);
+  const [mine, theirs] = await Promise.all([openSocket(server, buyer), openSocket(server, owner)]);
+  await say(buyer, 'Hello');
+  theirs.send({ type: 'conversation.read', conversationId: id.toUpperCase(), sequence: 1 });
+  await mine.receives({ type: 'conversation.read', conversationId: id, by: 'store' });
+});
