@@ -17,7 +17,7 @@ export default {
   noAnswer: 'Es kam keine Antwort. Prüfen Sie Ihre Verbindung und versuchen Sie es erneut.',
   notStored: 'Noch nicht auf diesem Gerät',
   loadsWhenOnline: 'Es wird geladen, sobald Sie wieder online sind.',
-  loadFailed: 'Das Laden hat nicht geklappt',
+  loadFailed: 'Das ließ sich nicht laden',
   notFound: {
     title: 'Nicht gefunden',
     hint: 'Der Link ist falsch oder gehört zu einem anderen Konto.',

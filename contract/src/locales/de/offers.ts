@@ -8,7 +8,7 @@ export default {
   alreadySettled: 'Dieses Angebot ist bereits abgeschlossen.',
   storeSuspended:
     'Dieses Geschäft ist gesperrt. Annehmen und Gegenangebote sind vorerst nicht möglich.',
-  walletNotAllowed: 'Die Gegenseite hat die Zahlung ins Wallet nicht erlaubt.',
+  walletNotAllowed: 'Die verkaufende Person hat die Zahlung in ihr Wallet nicht erlaubt.',
   notice: {
     submit: 'Neues Angebot: {{title}} für {{price, euros}}',
     accept: 'Angenommen: {{title}} für {{price, euros}}',
