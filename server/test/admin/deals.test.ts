@@ -44,6 +44,22 @@ test('an order is found by its number or buyer, and refunded once with its point
   ]);
 });
 
+test('no refund goes into the wallet of a deleted account', async () => {
+  const { buyer, params, ship } = await paidOrder();
+  await ship();
+  await owner.call('deliverOrder', { params });
+  await buyer.call('deleteAccount');
+
+  expect(await admin.attempt('refundOrder', { params, body })).toMatchObject({
+    status: 409,
+    code: 'orders.walletClosed',
+  });
+  expect(await admin.call('readAnyOrder', { params })).toMatchObject({
+    status: 'delivered',
+    refundPending: false,
+  });
+});
+
 test('closing refunds an order that was never shipped', async () => {
   const { buyer, order, params } = await paidOrder();
   const action = await admin.call('closeOrder', { params, body });

@@ -5,6 +5,8 @@ export default {
   soldBy: 'Verkauft von',
   shipTo: 'Lieferadresse',
   refundPending: 'Die Erstattung ist unterwegs.',
+  walletClosed:
+    'Diese Bestellung wurde aus dem Wallet eines gelöschten Kontos bezahlt. Eine Erstattung käme bei niemandem an.',
   noReceipt: 'Einen Beleg gibt es nur für bezahlte Bestellungen.',
   status: {
     pending_payment: 'Zahlung offen',
@@ -97,5 +99,5 @@ export default {
     unpaid: 'Sie wurde nicht bezahlt. Die Artikel gehen zurück in Ihren Bestand.',
     andRefund: 'Stornieren und {{total, euros}} erstatten',
   },
-  paysSiblings: 'Damit bezahlen Sie auch die gleichzeitigen Bestellungen.',
+  paysSiblings: 'Damit bezahlen Sie auch die übrigen Bestellungen dieses Einkaufs.',
 } satisfies Texts['orders'];

@@ -3,6 +3,8 @@ export default {
   soldBy: 'Sold by',
   shipTo: 'Shipping address',
   refundPending: 'The refund is on its way.',
+  walletClosed:
+    'This order was paid from a wallet that closed with the buyer’s account. A refund would reach nobody.',
   noReceipt: 'Only an order that was paid has a receipt.',
   status: {
     pending_payment: 'Awaiting payment',

@@ -5,6 +5,8 @@ export default {
   soldBy: 'Vendu par',
   shipTo: 'Adresse de livraison',
   refundPending: 'Le remboursement est en cours.',
+  walletClosed:
+    'Cette commande a été payée avec le portefeuille d’un compte supprimé. Personne ne recevrait le remboursement.',
   noReceipt: 'Seule une commande payée a un reçu.',
   status: {
     pending_payment: 'Paiement en attente',

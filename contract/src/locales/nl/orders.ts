@@ -5,6 +5,8 @@ export default {
   soldBy: 'Verkocht door',
   shipTo: 'Bezorgadres',
   refundPending: 'De terugbetaling is onderweg.',
+  walletClosed:
+    'Deze bestelling is betaald uit de wallet van een verwijderd account. Een terugbetaling komt bij niemand aan.',
   noReceipt: 'Alleen een betaalde bestelling heeft een bon.',
   status: {
     pending_payment: 'Wacht op betaling',

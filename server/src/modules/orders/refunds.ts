@@ -14,6 +14,7 @@ import { users } from '../../db/schema/accounts';
 import { orders, payments, refunds } from '../../db/schema/orders';
 import { onlyRow, secondsFromNow } from '../../db/statements';
 import { newProviderRef, type RefundState } from '../../services/payments/paymentProvider';
+import { holdAccount } from '../accounts/users';
 import { postToWallets } from '../wallet/ledger';
 import { holdBuyer, orderEngine, type OrderRow } from './engine';
 import { providerOf, workThrough } from './provider';
@@ -46,6 +47,7 @@ export async function refundBuyer(tx: Transaction, order: OrderRow): Promise<Ord
     await oweRefund(tx, { paymentRef, orderId: id, buyerId, amountCents });
     return order;
   }
+  await holdAccount(tx, buyerId, () => conflict(text('orders.walletClosed')));
   await postToWallets(tx, [{ userId: buyerId, amountCents, reason: 'refund', refId: id }]);
   return orderEngine.move(tx, id, 'return_money', system, {});
 }
