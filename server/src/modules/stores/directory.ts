@@ -138,6 +138,8 @@ const selectRecentStores = preparedByShape((db, service: StoreService) => {
     .select({ storeId: sent.storeId, latest: max(sent.createdAt).as('latest') })
     .from(sent)
     .groupBy(sent.storeId)
+    // Sorted before the join, so that PostgreSQL looks a few stores up and does not read them all.
+    .orderBy(desc(max(sent.createdAt)))
     .as('dealings');
   return db
     .select(storeColumns)
