@@ -12,7 +12,7 @@ import {
   timePosition,
 } from '../../core/paging';
 import { products } from '../../db/schema/catalogue';
-import { given, preparedByShape } from '../../db/statements';
+import { given, jsonRows, onlyRow, preparedByShape } from '../../db/statements';
 import { onSale, summaryColumns, summaryOf, type SummaryRow } from './products';
 import { wordBeginnings } from './searchWords';
 
@@ -91,12 +91,12 @@ const selectPage = preparedByShape((db, shape: Shape) => {
     candidates = sql`(${listed} and ${sieves[sieve.of]} offset 0) as candidates`;
   }
   const ids = sql`select id from ${candidates} ${inOrder} limit ${sql.raw(`${rowsPerRead}`)}`;
+  const order = [products[by], products.id].map(falling ? desc : asc);
 
   return db
-    .select(summaryColumns)
+    .select({ rows: jsonRows<SummaryRow>(summaryColumns, order) })
     .from(products)
-    .where(sql`${products.id} = any(array(${ids}))`)
-    .orderBy(...[products[by], products.id].map(falling ? desc : asc));
+    .where(sql`${products.id} = any(array(${ids}))`);
 });
 
 export async function listProducts(
@@ -116,8 +116,8 @@ export async function listProducts(
     cursor: Boolean(cursor),
     severalWords: words.length > 1,
   };
-  const read = (sieve: Shape['sieve']): Promise<SummaryRow[]> =>
-    selectPage(db, { ...shape, sieve }).execute(values);
+  const read = async (sieve: Shape['sieve']): Promise<SummaryRow[]> =>
+    onlyRow(await selectPage(db, { ...shape, sieve }).execute(values)).rows;
 
   // What many products match fills a page from the top of the list, and what few match has few
   // entries in its own index. Either way, little more is read as the catalogue grows.
