@@ -1,8 +1,8 @@
 import type { TimelineEntry } from '@marketplace/contract/flow';
-import { sql, type SQL } from 'drizzle-orm';
+import { asc, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { history } from '../db/schema/history';
-import { given, isoText, prepared, subquery } from '../db/statements';
+import { given, isoText, jsonRows, prepared, subquery } from '../db/statements';
 import type { Transaction } from './transaction';
 
 const insertEntry = prepared((db) =>
@@ -27,13 +27,10 @@ export async function addToHistory(
 export function timelineOf<Move extends string, Role extends string>(
   recordId: PgColumn,
 ): SQL<TimelineEntry<Move, Role>[]> {
-  return subquery(sql`
-    select coalesce(json_agg(json_build_object(
-      'move', ${history.move},
-      'by', ${history.by},
-      'priceCents', ${history.priceCents},
-      'note', ${history.note},
-      'createdAt', ${isoText(history.createdAt)}
-    ) order by ${history.sequence}), '[]')
-    from ${history} where ${history.recordId} = ${recordId}`);
+  const { move, by, priceCents, note } = history;
+  const entries = jsonRows<TimelineEntry<Move, Role>>(
+    { move, by, priceCents, note, createdAt: isoText(history.createdAt) },
+    [asc(history.sequence)],
+  );
+  return subquery(sql`select ${entries} from ${history} where ${history.recordId} = ${recordId}`);
 }

@@ -51,14 +51,16 @@ export function isoText(column: PgColumn): SQL<string> {
   return sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
 
-/** All rows as one JSON value, which Node reads far quicker than it reads them cell by cell. */
-export function jsonRows<Row>(
-  columns: Record<keyof Row, PgColumn | SQL>,
-  order: SQL[],
-): SQL<Row[]> {
+type JsonColumns<Row> = Record<keyof Row, PgColumn | SQL>;
+
+export function jsonRow<Row>(columns: JsonColumns<Row>): SQL<Row> {
   const pairs = Object.entries(columns).map(([key, value]) => sql`'${sql.raw(key)}', ${value}`);
-  const row = sql`json_build_object(${sql.join(pairs, sql`, `)})`;
-  return sql`coalesce(json_agg(${row} order by ${sql.join(order, sql`, `)}), '[]')`;
+  return sql`json_build_object(${sql.join(pairs, sql`, `)})`;
+}
+
+/** All rows as one JSON value: to nest them in a row, or since Node reads it quicker than cells. */
+export function jsonRows<Row>(columns: JsonColumns<Row>, order: SQL[]): SQL<Row[]> {
+  return sql`coalesce(json_agg(${jsonRow(columns)} order by ${sql.join(order, sql`, `)}), '[]')`;
 }
 
 /** The database's clock, moved by this many seconds. */

@@ -9,7 +9,7 @@ import type {
   SiblingOrder,
 } from '@marketplace/contract/orders';
 import type { RouteParts } from '@marketplace/contract/route';
-import { and, eq, getTableColumns, or, sql } from 'drizzle-orm';
+import { and, asc, eq, getTableColumns, or, sql } from 'drizzle-orm';
 import type { Caller } from '../../core/caller';
 import type { Context } from '../../core/context';
 import { timelineOf } from '../../core/history';
@@ -19,20 +19,31 @@ import { users } from '../../db/schema/accounts';
 import { products } from '../../db/schema/catalogue';
 import { isLive, orderLines, orders, payments } from '../../db/schema/orders';
 import { stores } from '../../db/schema/stores';
-import { given, onlyRow, prepared, subquery } from '../../db/statements';
+import { given, jsonRow, jsonRows, onlyRow, prepared, subquery } from '../../db/statements';
 import { storeSummaryColumns } from '../stores/stores';
 import type { OrderRow } from './engine';
 import { totalOf } from './payments';
 
-const line = sql`json_build_object(
-  'orderId', ${orderLines.orderId},
-  'productId', ${orderLines.productId},
-  'titleSnapshot', ${orderLines.titleSnapshot},
-  'unitPriceCents', ${orderLines.unitPriceCents},
-  'quantity', ${orderLines.quantity},
-  'cover', (select ${products.photos} -> 0 from ${products} where ${products.id} = ${orderLines.productId})
-)`;
+const lineColumns = {
+  orderId: orderLines.orderId,
+  productId: orderLines.productId,
+  titleSnapshot: orderLines.titleSnapshot,
+  unitPriceCents: orderLines.unitPriceCents,
+  quantity: orderLines.quantity,
+  cover: sql`(select ${products.photos} -> 0 from ${products} where ${products.id} = ${orderLines.productId})`,
+};
 const ofLines = sql`from ${orderLines} where ${orderLines.orderId} = ${orders.id}`;
+
+const siblings = jsonRows<SiblingOrder>(
+  {
+    id: sql`sibling.id`,
+    number: sql`sibling.number`,
+    storeName: sql`(select name from ${stores} as seller where seller.id = sibling.store_id)`,
+    status: sql`sibling.status`,
+    totalCents: sql`sibling.total_cents`,
+  },
+  [sql`sibling.created_at`, sql`sibling.number`],
+);
 
 const orderColumns = {
   ...getTableColumns(orders),
@@ -47,17 +58,11 @@ const selectOrders = (which: 'id' | 'checkoutId'): DetailQuery =>
         ...orderColumns,
         ownerId: stores.ownerId,
         lines: subquery<OrderLine[]>(
-          sql`select json_agg(${line} order by ${orderLines.position}) ${ofLines}`,
+          sql`select ${jsonRows<OrderLine>(lineColumns, [asc(orderLines.position)])} ${ofLines}`,
         ),
         timeline: timelineOf<OrderMove, OrderRole>(orders.id),
         siblings: subquery<SiblingOrder[]>(sql`
-          select coalesce(json_agg(json_build_object(
-            'id', sibling.id,
-            'number', sibling.number,
-            'storeName', (select name from ${stores} as seller where seller.id = sibling.store_id),
-            'status', sibling.status,
-            'totalCents', sibling.total_cents
-          ) order by sibling.created_at, sibling.number), '[]')
+          select ${siblings}
           from ${orders} as sibling
           where sibling.checkout_id = ${orders.checkoutId} and sibling.id <> ${orders.id}`),
         // A payment without a page never reached the buyer.
@@ -142,7 +147,7 @@ const orderPages = pagesByTime(
       .select({
         ...orderColumns,
         firstLine: subquery<OrderLine>(
-          sql`select ${line} ${ofLines} and ${orderLines.position} = 0`,
+          sql`select ${jsonRow<OrderLine>(lineColumns)} ${ofLines} and ${orderLines.position} = 0`,
         ),
         lineCount: subquery<number>(sql`select count(*)::int ${ofLines}`),
       })
